@@ -1,0 +1,40 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { useColors, useIsDarkScheme } from '@/hooks/useColors';
+import { FeedbackContext } from '@/hooks/useFeedback';
+import { ServicesContext } from '@/hooks/useServices';
+import type { Services } from '@/services/types';
+import { createFeedbackStore } from '@/store/feedbackStore';
+
+interface AppProvidersProps {
+  services: Services;
+  children: ReactNode;
+}
+
+export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
+  const [feedbackStore] = useState(createFeedbackStore);
+  const { backdrop, primary, surface } = useColors();
+  const baseTheme = useIsDarkScheme() ? MD3DarkTheme : MD3LightTheme;
+  const paperTheme = { ...baseTheme, colors: { ...baseTheme.colors, backdrop, primary, surface } };
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ThemeProvider theme={paperTheme}>
+            <ServicesContext value={services}>
+              <FeedbackContext value={feedbackStore}>{children}</FeedbackContext>
+            </ServicesContext>
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

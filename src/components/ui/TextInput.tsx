@@ -1,0 +1,66 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import {
+  TextInput as NativeTextInput,
+  StyleSheet,
+  View,
+  type TextInputProps as NativeTextInputProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { CONTROL_HEIGHT, FONTS, MAX_FONT_SCALE, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+
+import { useInputOutline } from './Field';
+import { Icon, type IconName } from './Icon';
+
+export interface TextInputProps extends Omit<NativeTextInputProps, 'accessibilityLabel'> {
+  accessibilityLabel: string;
+  ref?: Ref<NativeTextInput>;
+  icon?: IconName;
+  trailing?: ReactNode;
+  isInvalid?: boolean;
+  outlineStyle?: StyleProp<ViewStyle>;
+}
+
+/** An outlined input without a visible label. For a form, use `TextField`. */
+export function TextInput(props: TextInputProps): ReactNode {
+  const { accessibilityLabel, icon, trailing, isInvalid, outlineStyle, ...inputProps } = props;
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const outline = useInputOutline(isFocused, !!isInvalid);
+
+  return (
+    <View style={[outline, outlineStyle]}>
+      {icon && <Icon name={icon} size={20} color="textSecondary" />}
+      <NativeTextInput
+        aria-label={accessibilityLabel}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.textSecondary}
+        {...inputProps}
+        style={[styles.input, { color: colors.text }, inputProps.style]}
+        onFocus={(event) => {
+          setIsFocused(true);
+          inputProps.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          inputProps.onBlur?.(event);
+        }}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: CONTROL_HEIGHT - 2,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.md,
+    fontFamily: FONTS.regular,
+    fontSize: TYPOGRAPHY.body.fontSize,
+  },
+});
