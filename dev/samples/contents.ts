@@ -84,7 +84,11 @@ export const LONG_NAMES_CONTENT: Required<DraftContent> = {
       "Santa Chiara Parkette - Anne Marie D'Amico Square",
       '1114 St Clair Ave W',
     ),
-    second: createChoice('p-0883', 'Port Union Community Recreation Centre', '5450 Lawrence Ave E'),
+    second: createChoice(
+      'p-0883',
+      'Port Union Community Recreation Centre Park',
+      '5450 Lawrence Ave E',
+    ),
   },
   applicant: {
     ...SAMPLE_APPLICANT,

@@ -16,6 +16,8 @@ export interface Park extends Coordinates {
   amenities: string[];
   eligibleTypes: RequestType[];
   notes: string | null;
+  /** Present only when the park's page is not at the address that `getParkPageUrl` derives. */
+  pageUrl?: string;
 }
 
 export interface ParkData {
@@ -27,4 +29,11 @@ export interface ParkData {
 
 export function isParkEligible(park: Park, type: RequestType): boolean {
   return park.eligibleTypes.includes(type);
+}
+
+const PARK_PAGE_URL =
+  'https://www.toronto.ca/explore-enjoy/parks-recreation/places-spaces/parks-and-recreation-facilities/location/';
+
+export function getParkPageUrl({ id, pageUrl }: Pick<Park, 'id' | 'pageUrl'>): string {
+  return pageUrl ?? `${PARK_PAGE_URL}?id=${Number(id.slice('p-'.length))}`;
 }
