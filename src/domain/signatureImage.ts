@@ -1,34 +1,36 @@
-import { createStrokePath, type Stroke } from './signature';
+import { createStrokePath, MAX_PEN_WIDTH, type Stroke } from './signature';
+import type { Position, Size } from './signaturePad';
 
-const CROP_MARGIN = 12;
+const CROP_MARGIN = Math.ceil(MAX_PEN_WIDTH);
 
-export interface Bounds {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
+export type Bounds = Position & Size;
 
-/** Returns the rectangle around `strokes`, with a margin that covers the pen's width. */
+/** Returns the whole-unit rectangle around `strokes`, with a margin that covers the pen's width. */
 export function getSignatureBounds(strokes: Stroke[]): Bounds {
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const { x, y } of strokes.flat()) {
+  const points = strokes.flat();
+  const origin = points[0] ?? { x: 0, y: 0 };
+  let [left, top, right, bottom] = [origin.x, origin.y, origin.x, origin.y];
+  for (const { x, y } of points) {
     left = Math.min(left, x);
     top = Math.min(top, y);
     right = Math.max(right, x);
     bottom = Math.max(bottom, y);
   }
   return {
-    x: left - CROP_MARGIN,
-    y: top - CROP_MARGIN,
-    width: right - left + 2 * CROP_MARGIN,
-    height: bottom - top + 2 * CROP_MARGIN,
+    x: Math.floor(left) - CROP_MARGIN,
+    y: Math.floor(top) - CROP_MARGIN,
+    width: Math.ceil(right) - Math.floor(left) + 2 * CROP_MARGIN,
+    height: Math.ceil(bottom) - Math.floor(top) + 2 * CROP_MARGIN,
   };
+}
+
+export function formatViewBox({ x, y, width, height }: Bounds): string {
+  return `${x} ${y} ${width} ${height}`;
 }
 
 /** Returns SVG markup cropped to `strokes` and filled with the current text colour. */
 export function createSignatureSvg(strokes: Stroke[]): string {
-  const { x, y, width, height } = getSignatureBounds(strokes);
+  const viewBox = formatViewBox(getSignatureBounds(strokes));
   const paths = strokes.map((stroke) => `<path d="${createStrokePath(stroke)}"/>`).join('');
-  return `<svg viewBox="${x} ${y} ${width} ${height}" preserveAspectRatio="xMinYMid meet" fill="currentColor">${paths}</svg>`;
+  return `<svg viewBox="${viewBox}" preserveAspectRatio="xMinYMid meet" fill="currentColor">${paths}</svg>`;
 }
