@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { RowGroup } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { CITY_PROGRAM_URL } from '@/constants/cityProgram';
+import { useOpenLink } from '@/hooks/useOpenLink';
+import type { RootNavigation } from '@/navigation/routes';
+
+interface SendingOptionsProps {
+  requestId: string;
+  onEmail: () => void;
+}
+
+export function SendingOptions({ requestId, onEmail }: SendingOptionsProps): ReactNode {
+  const navigation = useNavigation<RootNavigation>();
+  const openLink = useOpenLink();
+  return (
+    <RowGroup>
+      <Row
+        role="link"
+        icon="open-outline"
+        title="Check the City’s page"
+        subtitle="Current form, fees and full parks"
+        onPress={() => openLink(CITY_PROGRAM_URL)}
+      />
+      <Row
+        icon="mail-outline"
+        title="E-mail your request"
+        subtitle="Opens a draft with the PDF attached"
+        onPress={onEmail}
+      />
+      <Row
+        icon="copy-outline"
+        title="Copy your answers"
+        subtitle="If the City asks for its own form"
+        onPress={() => navigation.navigate('CopyAnswers', { requestId })}
+      />
+    </RowGroup>
+  );
+}
