@@ -1,6 +1,7 @@
 const PHONE_STYLES = `
   :root { color-scheme: light dark; }
   * { scrollbar-width: none; }
+  textarea { field-sizing: content; }
   input:focus, textarea:focus { outline: none; }
 `;
 

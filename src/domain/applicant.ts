@@ -1,6 +1,7 @@
 import { object, string, type ObjectSchema, type StringSchema } from 'yup';
 
 import { parseEmailAddress, parsePhoneNumber, parsePostalCode } from './contact';
+import { EMPTY_APPLICANT } from './drafts';
 import { CONTACT_METHODS, type Applicant } from './request';
 import { getLengthError, isBlank, joinPresent, MAX_EMAIL_LENGTH, normalizeText } from './text';
 import { createTextSchema, getFieldErrors, type FieldError } from './validation';
@@ -59,4 +60,13 @@ export function normalizeApplicant(applicant: Applicant): Applicant {
 
 export function getApplicantName({ firstName, lastName }: Applicant): string {
   return joinPresent([normalizeText(firstName), normalizeText(lastName)], ' ');
+}
+
+/** Keeps what the user has entered and takes the rest from `source`, except the relationship. */
+export function fillApplicant(applicant: Applicant, source: Applicant): Applicant {
+  const enteredValues = Object.entries(applicant).filter(
+    ([field, value]) => !isBlank(value) && value !== EMPTY_APPLICANT[field as keyof Applicant],
+  );
+  // The relationship is to a different honoree.
+  return { ...source, relationship: '', ...Object.fromEntries(enteredValues) };
 }

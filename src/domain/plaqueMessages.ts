@@ -4,6 +4,7 @@ import {
   MAX_PLAQUE_LINE_LENGTH,
   type PlaqueError,
 } from './plaque';
+import { formatCount } from './text';
 
 function formatCodePoint(character: string): string {
   return `U+${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}`;
@@ -35,4 +36,14 @@ export function describePlaqueError(error: PlaqueError): { title: string; detail
         detail: `It has a hidden character (${formatCodePoint(error.character)})`,
       };
   }
+}
+
+/** The one-sentence form, shown under the line's input. */
+export function describeLineError(error: PlaqueError): string {
+  if (error.kind === 'tooLong') {
+    const excess = formatCount(error.characterCount - MAX_PLAQUE_LINE_LENGTH, 'character');
+    return `Line ${error.lineIndex + 1} is ${excess} too long`;
+  }
+  const { title, detail } = describePlaqueError(error);
+  return `${title}. ${detail}.`;
 }

@@ -4,7 +4,9 @@ import { useAppStore } from './useAppStore';
 import { useConfirmedDeletion } from './useConfirmedDeletion';
 
 /** Returns a function that deletes a request after confirmation, and resolves with true if it did. */
-export function useRequestDeletion(): (requestId: string) => Promise<boolean> {
+export function useRequestDeletion(
+  animateRemoval?: () => Promise<void>,
+): (requestId: string) => Promise<boolean> {
   const store = useAppStore();
   const confirmDeletion = useConfirmedDeletion();
   return (requestId) => {
@@ -15,7 +17,10 @@ export function useRequestDeletion(): (requestId: string) => Promise<boolean> {
       message: `This removes the ${description} from this phone, with any signature and PDF. You can’t undo it.`,
       confirmLabel: 'Delete',
       successMessage: 'Request deleted',
-      deleteData: () => store.deleteRequest(requestId),
+      async deleteData() {
+        await animateRemoval?.();
+        return store.deleteRequest(requestId);
+      },
     });
   };
 }

@@ -21,6 +21,8 @@ interface ScrollScreenProps {
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  /** The index of a child that stays at the top while the rest scrolls. */
+  stickyChildIndex?: number;
   children?: ReactNode;
 }
 
@@ -38,6 +40,7 @@ export function ScrollScreen(props: ScrollScreenProps): ReactNode {
     >
       <KeyboardAwareScrollView
         ref={scrollRef}
+        stickyHeaderIndices={props.stickyChildIndex === undefined ? [] : [props.stickyChildIndex]}
         bottomOffset={footerHeight + INPUT_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, contentStyle]}

@@ -8,11 +8,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { CONTROL_HEIGHT, FONTS, MAX_FONT_SCALE, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { CONTROL_HEIGHT, FONTS, MAX_FONT_SCALE, TYPOGRAPHY } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
 import { useInputOutline } from './Field';
 import { Icon, type IconName } from './Icon';
+
+const MAX_MULTILINE_HEIGHT = 180;
 
 export interface TextInputProps extends Omit<NativeTextInputProps, 'accessibilityLabel'> {
   accessibilityLabel: string;
@@ -58,8 +60,11 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: CONTROL_HEIGHT - 2,
+    maxHeight: MAX_MULTILINE_HEIGHT,
     paddingHorizontal: 0,
-    paddingVertical: SPACING.md,
+    // iOS aligns multiline text to the top, so the padding is what centres a single line.
+    paddingTop: 15,
+    paddingBottom: 15,
     fontFamily: FONTS.regular,
     fontSize: TYPOGRAPHY.body.fontSize,
   },
