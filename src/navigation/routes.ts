@@ -12,7 +12,7 @@ export type RootStackParams = {
   Overview: RequestParams;
   RequestType: RequestParams;
   ParkPicker: RequestParams;
-  ParkDetail: RequestParams & { parkId: string };
+  ParkDetail: RequestParams & { parkId: string; field?: 'preferredLocation' };
   Applicant: RequestParams & { field?: keyof Applicant };
   Dedication: RequestParams & { field?: DedicationField };
   Signature: RequestParams;

@@ -1,7 +1,105 @@
 import type { ReactNode } from 'react';
 
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { Badge } from '@/components/ui/Badge';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { HeroScreen } from '@/components/ui/HeroScreen';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { findPark } from '@/data/parks';
+import {
+  CHOICE_RANKS,
+  getChoiceProblem,
+  getChoiceRank,
+  type ChoiceRank,
+} from '@/domain/parkChoices';
+import { describeProblem, getProblemLabel, RANK_ORDINALS } from '@/domain/parkMessages';
+import { useParkChoiceActions } from '@/hooks/useParkChoiceActions';
+import { useInitialRequest, useRequest } from '@/hooks/useRequest';
+import type { ScreenProps } from '@/navigation/routes';
 
-export function ParkDetailScreen(): ReactNode {
-  return <ScrollScreen title="ParkDetail" />;
+import { Amenities } from './Amenities';
+import { CityProgramLink, ParkFacts } from './ParkFacts';
+import { PreferredLocationField } from './PreferredLocationField';
+
+export function ParkDetailScreen({ navigation, route }: ScreenProps<'ParkDetail'>): ReactNode {
+  const { requestId, parkId, field } = route.params;
+  const request = useRequest(requestId);
+  const actions = useParkChoiceActions(request);
+  const park = findPark(parkId);
+  const chosenRank = getChoiceRank(request.parkChoices, parkId);
+  const choice = chosenRank && request.parkChoices[chosenRank];
+  const problem = choice && getChoiceProblem(park, request.type);
+
+  // An unlisted park has only its stored name and address, which must outlast its removal.
+  const { first, second } = useInitialRequest(requestId).parkChoices;
+  const storedChoice = first?.parkId === parkId ? first : second;
+  const name = park?.name ?? storedChoice?.parkName ?? '';
+
+  function handlePress(rank: ChoiceRank): void {
+    // The second tap of a double tap would land on the Remove button that replaces Set.
+    if (!navigation.isFocused()) return;
+    if (choice && rank === chosenRank) {
+      actions.removePark(choice);
+      navigation.goBack();
+    } else if (park && actions.choosePark(park, rank)) {
+      navigation.goBack();
+    }
+  }
+
+  function renderButton(rank: ChoiceRank): ReactNode {
+    const isRemoval = rank === chosenRank;
+    if (!isRemoval && (problem || !park)) return null;
+    const primaryRank = chosenRank !== 'second' && request.parkChoices.first ? 'second' : 'first';
+    return (
+      <Button
+        key={rank}
+        label={`${isRemoval ? 'Remove' : 'Set as'} ${RANK_ORDINALS[rank]} choice`}
+        variant={rank === primaryRank ? 'primary' : 'secondary'}
+        onPress={() => handlePress(rank)}
+      />
+    );
+  }
+
+  return (
+    <HeroScreen
+      overline={park?.district ?? 'Park'}
+      title={name}
+      badges={
+        chosenRank && (
+          <Badge
+            tone="primary"
+            icon="checkmark"
+            label={`Your ${RANK_ORDINALS[chosenRank]} choice`}
+          />
+        )
+      }
+      footer={<ButtonRow>{CHOICE_RANKS.map(renderButton)}</ButtonRow>}
+    >
+      {problem && (
+        <Notice
+          tone="warning"
+          title={getProblemLabel(problem, request.type)}
+          message={describeProblem(problem, name)}
+        />
+      )}
+      {park ? (
+        <ParkFacts park={park} />
+      ) : (
+        <RowGroup>
+          <Row icon="location-outline" title={storedChoice?.parkAddress ?? ''} />
+        </RowGroup>
+      )}
+      {park && <Amenities amenities={park.amenities} />}
+      {choice && (
+        <PreferredLocationField
+          type={request.type}
+          initialValue={choice.preferredLocation}
+          isRequested={field === 'preferredLocation'}
+          onChange={(text) => actions.editPreferredLocation(parkId, text)}
+        />
+      )}
+      <CityProgramLink />
+    </HeroScreen>
+  );
 }

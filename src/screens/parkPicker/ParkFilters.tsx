@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { Chip, ChipRow } from '@/components/ui/Chip';
+
+import { ALL_DISTRICTS_LABEL } from './DistrictSheet';
+import { NotFoundNotice, OfflineNotice } from './LookupNotices';
+import type { DistanceSort } from './useDistanceSort';
+
+export type FilterSheet = 'distance' | 'district';
+
+interface ParkFiltersProps {
+  distanceSort: DistanceSort;
+  district: string | null;
+  onOpenSheet: (sheet: FilterSheet) => void;
+}
+
+export function ParkFilters({ distanceSort, district, onOpenSheet }: ParkFiltersProps): ReactNode {
+  const { prefix, origin, failure, isOffline, setPrefix } = distanceSort;
+  const districtLabel = district ?? ALL_DISTRICTS_LABEL;
+  return (
+    <>
+      <ChipRow>
+        <Chip
+          icon={origin ? 'navigate' : 'navigate-outline'}
+          label={origin ? `Nearest to ${prefix}` : 'Sort by distance'}
+          isSelected={origin !== null}
+          onPress={() => onOpenSheet('distance')}
+        />
+        <Chip
+          label={districtLabel}
+          accessibilityLabel={`District: ${districtLabel}`}
+          trailingIcon="chevron-down"
+          isSelected={district !== null}
+          onPress={() => onOpenSheet('district')}
+        />
+      </ChipRow>
+      {failure === 'UNAVAILABLE' && (
+        <OfflineNotice onRetry={isOffline ? undefined : () => setPrefix(prefix)} />
+      )}
+      {failure === 'NOT_FOUND' && prefix !== null && (
+        <NotFoundNotice prefix={prefix} onChangeCode={() => onOpenSheet('distance')} />
+      )}
+    </>
+  );
+}
