@@ -24,7 +24,10 @@ export function parsePostalCode(text: string): string | null {
 
 /** Returns the number as `416-555-0142`, or null unless it has 10 digits after an optional 1. */
 export function parsePhoneNumber(text: string): string | null {
-  const digits = cleanPastedText(text).replace(/\D/g, '');
+  // A written +1 is the country code, so it never counts towards the 10 digits.
+  const digits = cleanPastedText(text)
+    .replace(/^\+\s*1/, '')
+    .replace(/\D/g, '');
   const match = /^1?(\d{3})(\d{3})(\d{4})$/.exec(digits);
   return match ? match.slice(1).join('-') : null;
 }

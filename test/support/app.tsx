@@ -75,3 +75,10 @@ export async function readSavedRequest(services) {
   const { requests, requestIds } = (await openAppStore(services)).getState();
   return requests[requestIds[0]];
 }
+
+/** Uses the card's accessibility action, which leads to the same confirmation as the swipe. */
+export async function requestCardDeletion(name) {
+  const event = { nativeEvent: { actionName: 'delete' } };
+  fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', event);
+  await advanceTime();
+}

@@ -72,8 +72,8 @@ const useOutlineStyles = createStylesHook((colors) => ({
 
 const styles = StyleSheet.create({
   label: { marginBottom: 6 },
-  errorSlot: { minHeight: 24 },
-  error: { flexDirection: 'row', gap: SPACING.xs, paddingTop: SPACING.xs },
+  errorSlot: { minHeight: 28 },
+  error: { flexDirection: 'row', gap: SPACING.xs, paddingVertical: SPACING.xs },
   errorIcon: { paddingTop: 1 },
   errorText: { flex: 1 },
 });

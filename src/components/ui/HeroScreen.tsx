@@ -10,7 +10,8 @@ import { Text } from './Text';
 import { TopBar } from './TopBar';
 
 const CARD_OVERLAP = 22;
-const MAX_TITLE_LINE_COUNT = 4;
+const MAX_HEADLINE_LENGTH = 30;
+const MAX_TITLE_LINE_COUNT = 6;
 
 interface HeroScreenProps {
   overline: string;
@@ -40,14 +41,18 @@ export function HeroScreen(props: HeroScreenProps): ReactNode {
           </Text>
           <Text
             role="heading"
-            variant="headline"
+            variant={title.length > MAX_HEADLINE_LENGTH ? 'name' : 'headline'}
             color="onHeader"
             maxFontSizeMultiplier={1.4}
             numberOfLines={MAX_TITLE_LINE_COUNT}
           >
             {title}
           </Text>
-          {badges && <BadgeRow>{badges}</BadgeRow>}
+          {badges && (
+            <View style={styles.badges}>
+              <BadgeRow>{badges}</BadgeRow>
+            </View>
+          )}
         </View>
         {illustration}
       </HeaderGradient>
@@ -67,5 +72,6 @@ const styles = StyleSheet.create({
     paddingBottom: CARD_OVERLAP + 20,
   },
   texts: { flex: 1, gap: SPACING.xs },
+  badges: { marginTop: 2 },
   body: { gap: SPACING.md, marginTop: -CARD_OVERLAP, padding: SPACING.lg, paddingTop: 0 },
 });

@@ -6,10 +6,10 @@ import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { SPACING } from '@/constants/theme';
-import { CONTACT_METHOD_LABELS } from '@/domain/labels';
-import type { Applicant } from '@/domain/request';
+import type { Applicant, ContactMethod } from '@/domain/request';
 
 const LABEL = 'Preferred contact method';
+const OPTION_LABELS: Record<ContactMethod, string> = { email: 'By e-mail', phone: 'By phone' };
 
 export function ContactMethodField({ form }: { form: UseFormReturn<Applicant> }): ReactNode {
   const contactMethod = useWatch({ control: form.control, name: 'contactMethod' });
@@ -18,7 +18,7 @@ export function ContactMethodField({ form }: { form: UseFormReturn<Applicant> })
       <View style={styles.content}>
         <RadioChips
           accessibilityLabel={LABEL}
-          labels={CONTACT_METHOD_LABELS}
+          labels={OPTION_LABELS}
           selectedValue={contactMethod}
           onSelect={(value) => form.setValue('contactMethod', value)}
         />

@@ -51,14 +51,14 @@ export function RequestCard({ request, onDelete }: RequestCardProps): ReactNode 
               <Text
                 variant="secondary"
                 color="textSecondary"
-                numberOfLines={1}
+                numberOfLines={2}
                 style={styles.caption}
               >
                 {caption}
               </Text>
               <Badge {...STATUS_BADGES[status]} />
             </View>
-            <Text variant="name" numberOfLines={3}>
+            <Text variant="name" numberOfLines={5}>
               {title}
             </Text>
             <View style={styles.parkRow}>
