@@ -1,6 +1,6 @@
 import { getStroke } from 'perfect-freehand';
 
-import { createCentreline, type PenSample } from './signatureCentreline';
+import { createCentreline, type PenSample, type PointRange } from './signatureCentreline';
 import type { Position } from './signaturePad';
 
 /** A position in the pad's fixed logical coordinate space, and the time of the touch. */
@@ -57,12 +57,12 @@ function formatOutline(outline: number[][]): string {
 }
 
 /** Returns the stroke's filled SVG outline in absolute coordinates; empty without a valid point. */
-export function createStrokePath(points: StrokePoint[]): string {
+export function createStrokePath(points: StrokePoint[], range: PointRange = {}): string {
   // Path data that contains NaN throws in Android's native parser.
   const finitePoints = points.filter(({ x, y, timestampMs }) =>
     Number.isFinite(x + y + timestampMs),
   );
-  const centreline = createCentreline(finitePoints);
+  const centreline = createCentreline(finitePoints, range);
   const [firstSample] = centreline;
   if (!firstSample) return '';
   return formatOutline(

@@ -6,6 +6,13 @@ export interface PenSample extends Position {
   pressure: number;
 }
 
+/** The indexes of the points to draw. Points outside the range only shape the curve's ends. */
+export interface PointRange {
+  startIndex?: number;
+  /** Exclusive. */
+  endIndex?: number;
+}
+
 const MIN_PRESSURE = 0.32;
 /** The speed, in logical units per millisecond, at which the pen has lost half of its range. */
 const HALF_PRESSURE_SPEED = 0.75;
@@ -75,12 +82,15 @@ function interpolateSample(from: PenSample, to: PenSample, fraction: number): Pe
  * Samples a quadratic B-spline over `stroke`, from its first point to its last. The spline rounds
  * the corners between the sparse points of a fast finger, and never leaves the points' bounds.
  */
-export function createCentreline(stroke: Stroke): PenSample[] {
+export function createCentreline(stroke: Stroke, range: PointRange): PenSample[] {
+  const { startIndex = 0, endIndex = stroke.length } = range;
   const controls = addPressure(removeJitter(stroke));
-  const centreline = controls.slice(0, 1);
+  const centreline: PenSample[] = [];
   controls.forEach((control, index) => {
+    if (index < startIndex || index >= endIndex) return;
     const start = interpolateSample(controls[index - 1] ?? control, control, 0.5);
     const end = interpolateSample(control, controls[index + 1] ?? control, 0.5);
+    if (index === startIndex) centreline.push(start);
     const length = getDistance(start, control) + getDistance(control, end);
     const sampleCount = Math.min(Math.ceil(length / SAMPLE_SPACING), MAX_SAMPLES_PER_CURVE);
     for (let step = 1; step <= sampleCount; step += 1) {

@@ -4,8 +4,9 @@ import { findEdgeCrossing, getDistance, isOnPad } from './signaturePad';
 export const MAX_POINT_COUNT = 20_000;
 /** A touch move recomputes the outline of at most this many points. */
 export const SEGMENT_POINT_COUNT = 32;
-/** Consecutive segments share this many points, so that they have the same width where they meet. */
+/** Consecutive segments share this many points and meet in their middle, so no seam shows. */
 const OVERLAP_POINT_COUNT = 8;
+const SEAM_OFFSET = OVERLAP_POINT_COUNT / 2;
 /** A shorter move, in logical units, is the jitter of a resting finger. */
 const MIN_POINT_DISTANCE = 1.5;
 
@@ -38,31 +39,36 @@ export const EMPTY_DRAWING: Drawing = {
   undoStack: [],
 };
 
+const EMPTY_LIVE_STROKE: LiveStroke = {
+  earlierPoints: [],
+  earlierPaths: [],
+  segment: { points: [], path: '' },
+};
+
 export function isDrawingFull(drawing: Drawing): boolean {
   return drawing.pointCount >= MAX_POINT_COUNT;
 }
 
-function createSegment(points: Stroke): DrawnStroke {
-  return { points, path: createStrokePath(points) };
-}
-
-function extendLiveStroke(liveStroke: LiveStroke | null, point: StrokePoint): LiveStroke {
-  if (!liveStroke) return { earlierPoints: [], earlierPaths: [], segment: createSegment([point]) };
-
-  const { earlierPoints, earlierPaths, segment } = liveStroke;
-  if (segment.points.length < SEGMENT_POINT_COUNT) {
-    return { ...liveStroke, segment: createSegment([...segment.points, point]) };
+function extendLiveStroke(liveStroke: LiveStroke, point: StrokePoint): LiveStroke {
+  const { earlierPoints, earlierPaths } = liveStroke;
+  const points = [...liveStroke.segment.points, point];
+  const startIndex = earlierPaths.length === 0 ? 0 : SEAM_OFFSET;
+  if (points.length < SEGMENT_POINT_COUNT) {
+    return { ...liveStroke, segment: { points, path: createStrokePath(points, { startIndex }) } };
   }
+
+  const endIndex = points.length - SEAM_OFFSET;
+  const overlap = points.slice(-OVERLAP_POINT_COUNT);
   return {
-    earlierPoints: [...earlierPoints, ...segment.points.slice(0, -OVERLAP_POINT_COUNT)],
-    earlierPaths: [...earlierPaths, segment.path],
-    segment: createSegment([...segment.points.slice(-OVERLAP_POINT_COUNT), point]),
+    earlierPoints: [...earlierPoints, ...points.slice(0, -OVERLAP_POINT_COUNT)],
+    earlierPaths: [...earlierPaths, createStrokePath(points, { startIndex, endIndex })],
+    segment: { points: overlap, path: createStrokePath(overlap, { startIndex: SEAM_OFFSET }) },
   };
 }
 
 function appendPoint(drawing: Drawing, { x, y, timestampMs }: StrokePoint): Drawing {
   const point = { x: roundCoordinate(x), y: roundCoordinate(y), timestampMs };
-  const liveStroke = extendLiveStroke(drawing.liveStroke, point);
+  const liveStroke = extendLiveStroke(drawing.liveStroke ?? EMPTY_LIVE_STROKE, point);
   return { ...drawing, liveStroke, pointCount: drawing.pointCount + 1 };
 }
 

@@ -1,7 +1,9 @@
 import { createStrokePath, MAX_PEN_WIDTH, type Stroke } from './signature';
-import type { Position, Size } from './signaturePad';
+import { fitSize, type Position, type Size } from './signaturePad';
 
 const CROP_MARGIN = Math.ceil(MAX_PEN_WIDTH);
+/** More than 300 pixels an inch in the PDF's signature box. */
+const MAX_PNG_SIZE: Size = { width: 1200, height: 480 };
 
 export type Bounds = Position & Size;
 
@@ -22,6 +24,12 @@ export function getSignatureBounds(strokes: Stroke[]): Bounds {
     width: Math.ceil(right) - Math.floor(left) + 2 * CROP_MARGIN,
     height: Math.ceil(bottom) - Math.floor(top) + 2 * CROP_MARGIN,
   };
+}
+
+/** Returns the size, in pixels, of the PNG of a signature with `bounds`. */
+export function getPngSize(bounds: Bounds): Size {
+  const { width, height } = fitSize(bounds, MAX_PNG_SIZE);
+  return { width: Math.round(width), height: Math.round(height) };
 }
 
 export function formatViewBox({ x, y, width, height }: Bounds): string {

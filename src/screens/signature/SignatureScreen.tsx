@@ -1,7 +1,25 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { useRequest } from '@/hooks/useRequest';
+import type { ScreenProps } from '@/navigation/routes';
 
-export function SignatureScreen(): ReactNode {
-  return <ScrollScreen title="Signature" />;
+import { SavedSignature } from './SavedSignature';
+import { SignatureEditor } from './SignatureEditor';
+
+/** Opens on the pad unless the request has a current signature. */
+export function SignatureScreen({ route }: ScreenProps<'Signature'>): ReactNode {
+  const request = useRequest(route.params.requestId);
+  const [isSigningAgain, setIsSigningAgain] = useState(false);
+  const { signature } = request;
+
+  if (!signature || signature.staleReason || isSigningAgain) {
+    return <SignatureEditor request={request} onSaved={() => setIsSigningAgain(false)} />;
+  }
+  return (
+    <SavedSignature
+      request={request}
+      signedAt={signature.signedAt}
+      onSignAgain={() => setIsSigningAgain(true)}
+    />
+  );
 }
