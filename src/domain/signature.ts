@@ -40,7 +40,7 @@ export function roundCoordinate(value: number): number {
 function createDotOutline({ x, y }: PenSample): number[][] {
   return Array.from({ length: DOT_VERTEX_COUNT }, (_, index) => {
     const angle = (2 * Math.PI * index) / DOT_VERTEX_COUNT;
-    return [x + DOT_RADIUS * Math.cos(angle), y - DOT_RADIUS * Math.sin(angle)];
+    return [x + DOT_RADIUS * Math.cos(angle), y + DOT_RADIUS * Math.sin(angle)];
   });
 }
 

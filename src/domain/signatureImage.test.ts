@@ -1,0 +1,42 @@
+import { SAMPLE_STROKES } from '../../dev/samples/strokes';
+import { createLine, measureExtent, parseOutline } from '../../test/support/strokes';
+import { createStrokePath } from './signature';
+import { createSignatureSvg, getPngSize, getSignatureBounds } from './signatureImage';
+
+test.each([
+  ['a cursive signature', SAMPLE_STROKES],
+  ['a dot', [createLine({ length: 0 })]],
+])('the crop of %s leaves a narrow margin on every side of the ink', (_, strokes) => {
+  const { x, y, width, height } = getSignatureBounds(strokes);
+  const ink = measureExtent(strokes.flatMap((stroke) => parseOutline(createStrokePath(stroke))));
+
+  const margins = [ink.left - x, ink.top - y, x + width - ink.right, y + height - ink.bottom];
+
+  expect(Math.min(...margins)).toBeGreaterThan(2);
+  expect(Math.max(...margins)).toBeLessThan(10);
+});
+
+test.each([
+  [
+    { width: 500, height: 100 },
+    { width: 1200, height: 240 },
+  ],
+  [
+    { width: 100, height: 200 },
+    { width: 240, height: 480 },
+  ],
+])('the PNG of a %o signature keeps its proportions', (bounds, expected) => {
+  expect(getPngSize(bounds)).toEqual(expected);
+});
+
+test('the SVG is cropped to the strokes', () => {
+  expect(createSignatureSvg([createLine()])).toContain('viewBox="43 93 214 14"');
+});
+
+test('the SVG has the outline of each stroke', () => {
+  const paths = [...createSignatureSvg(SAMPLE_STROKES).matchAll(/ d="(.*?)"/g)];
+
+  expect(paths.map(([, path]) => path)).toEqual(
+    SAMPLE_STROKES.map((stroke) => createStrokePath(stroke)),
+  );
+});
