@@ -1,10 +1,6 @@
-import { StorageFullError } from '@/services/errors';
 import type { SqlConnection } from '@/services/types';
 
-/** Matches the message because Android misformats SQLite's numeric error code. */
-function isDiskFull(error: unknown): boolean {
-  return String(error).includes('database or disk is full');
-}
+import { mapDiskFullError } from './diskFull';
 
 /**
  * Runs `writeRows` in one transaction. The caller serializes access to `connection`.
@@ -21,6 +17,6 @@ export async function runTransaction(
   } catch (error) {
     // ROLLBACK fails when SQLite has already rolled back, as it can on a full disk.
     await connection.execAsync('ROLLBACK').catch(() => undefined);
-    throw isDiskFull(error) ? new StorageFullError({ cause: error }) : error;
+    throw mapDiskFullError(error);
   }
 }

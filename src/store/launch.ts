@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand';
 
+import { mapDiskFullError } from '@/database/diskFull';
 import { truncateWriteAheadLog } from '@/database/maintenance';
 import { NewerDatabaseError, prepareDatabase } from '@/database/prepareDatabase';
 import { selectRequests } from '@/database/requestRepository';
@@ -15,7 +16,8 @@ import { getWriteFailure, type WriteFailure } from './writeFailure';
 export type LaunchFailure = WriteFailure | 'newerVersion';
 
 export function getLaunchFailure(error: unknown): LaunchFailure {
-  return error instanceof NewerDatabaseError ? 'newerVersion' : getWriteFailure(error);
+  if (error instanceof NewerDatabaseError) return 'newerVersion';
+  return getWriteFailure(mapDiskFullError(error));
 }
 
 export async function loadStoreContext(services: Services): Promise<StoreContext> {

@@ -1,7 +1,9 @@
 import { Database } from 'node-sqlite3-wasm';
 
+import type { SqlConnection, SqlValue } from '@/services/types';
+
 /** Opens real SQLite behind the `SqlConnection` interface, in memory unless `filePath` is given. */
-export function openSqlite(filePath = ':memory:') {
+export function openSqlite(filePath = ':memory:'): SqlConnection & { close(): void } {
   const database = new Database(filePath);
   // This driver has no shared memory, which WAL mode needs unless the lock is exclusive.
   database.exec('PRAGMA locking_mode = EXCLUSIVE');
@@ -10,7 +12,8 @@ export function openSqlite(filePath = ':memory:') {
   return {
     execAsync: async (sql) => database.exec(sql),
     runAsync: async (sql, parameters = []) => database.run(sql, parameters),
-    getAllAsync: async (sql, parameters = []) => database.all(sql, parameters),
+    getAllAsync: async <Row>(sql: string, parameters: SqlValue[] = []) =>
+      database.all(sql, parameters) as Row[],
     close: () => database.close(),
   };
 }
