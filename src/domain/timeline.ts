@@ -47,7 +47,7 @@ export function getTimeline(
 ): TimelineStep[] {
   if (!submittedAt) {
     const receiptDetail = `By e-mail, within ${waitWeeks.receipt} weeks`;
-    const answerDetail = `They answer within ${waitWeeks.answer} weeks of receiving it`;
+    const answerDetail = `Within ${waitWeeks.answer} weeks of its arrival`;
     return [
       { title: RECEIPT_TITLE, detail: receiptDetail, isCurrent: false },
       { title: ANSWER_TITLE, detail: answerDetail, isCurrent: false },

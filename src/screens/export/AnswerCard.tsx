@@ -18,22 +18,41 @@ interface AnswerCardProps {
 
 export function AnswerCard({ answerSection, onChange, children }: AnswerCardProps): ReactNode {
   const title = SECTION_TITLES[answerSection.section];
+  const answers = getGivenAnswers(answerSection);
+  const changeButton = (
+    <TextButton
+      label="Change"
+      accessibilityLabel={`Change ${title.toLowerCase()}`}
+      onPress={onChange}
+    />
+  );
+
+  // The type is one word, so it needs no heading of its own.
+  if (answerSection.section === 'type') {
+    return (
+      <Card style={styles.header}>
+        {answers.map((answer) => (
+          <View key={answer.label} accessible style={styles.singleAnswer}>
+            <AnswerText {...answer} />
+          </View>
+        ))}
+        {changeButton}
+      </Card>
+    );
+  }
+
   return (
     <Card>
       <View style={styles.header}>
         <Text role="heading" variant="bodyStrong" style={styles.title}>
           {title}
         </Text>
-        <TextButton
-          label="Change"
-          accessibilityLabel={`Change ${title.toLowerCase()}`}
-          onPress={onChange}
-        />
+        {changeButton}
       </View>
       <Divider />
       <View style={styles.answers}>
         {children}
-        {getGivenAnswers(answerSection).map((answer) => (
+        {answers.map((answer) => (
           <View
             key={answer.label}
             accessible
@@ -56,6 +75,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
   },
   title: { flexShrink: 1, padding: SPACING.sm },
+  singleAnswer: { flexShrink: 1, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md },
   answers: {
     flexDirection: 'row',
     flexWrap: 'wrap',

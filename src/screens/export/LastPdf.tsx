@@ -16,9 +16,9 @@ export function LastPdf({ exportedAt, isOutdated, onOpen }: LastPdfProps): React
     <RowGroup>
       <Row
         icon="document-text-outline"
-        title={`PDF created ${formatLongDate(exportedAt)}`}
-        subtitle={isOutdated ? 'Outdated: it doesn’t have your changes' : 'Up to date'}
-        subtitleColor={isOutdated ? 'warning' : 'success'}
+        title={isOutdated ? 'Your last PDF is outdated' : 'Your PDF'}
+        titleColor={isOutdated ? 'warning' : undefined}
+        subtitle={`Created ${formatLongDate(exportedAt)}`}
         onPress={onOpen}
       />
     </RowGroup>

@@ -53,7 +53,7 @@ export function EmailSheet({ draft, onClose }: EmailSheetProps): ReactNode {
         <Text color="textSecondary">
           {hasMailApp
             ? 'This address may have changed. Please confirm it on the City’s page before you send.'
-            : 'Copy what you need, then send it the way you usually send e-mail.'}
+            : 'Copy the address, then use the app or website where you usually write e-mail.'}
         </Text>
         {hasFailed && <Notice tone="error" message="That didn’t open. Try again." />}
       </SheetBody>
@@ -71,7 +71,7 @@ export function EmailSheet({ draft, onClose }: EmailSheetProps): ReactNode {
         {!hasMailApp && attachmentUri && (
           <Button
             icon="share-outline"
-            label="Share"
+            label="Share the PDF"
             onPress={() => openOtherApp(() => sharing.shareFile(attachmentUri, 'application/pdf'))}
           />
         )}

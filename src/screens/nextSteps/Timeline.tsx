@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Mark } from '@/components/ui/Mark';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { ANSWER_WAIT_WEEKS, RECEIPT_WAIT_WEEKS } from '@/constants/cityProgram';
 import { formatLongDate, toCalendarDate } from '@/domain/dates';
 import type { CalendarDate } from '@/domain/request';
@@ -20,7 +20,8 @@ interface TimelineProps {
 
 export function Timeline({ submittedAt, onEditDate }: TimelineProps): ReactNode {
   const sentTitle = submittedAt ? 'You sent it' : 'You send it';
-  const sentDetail = submittedAt ? formatLongDate(submittedAt) : 'Then add the date here';
+  const sentDetail = submittedAt ? formatLongDate(submittedAt) : 'Not marked as sent';
+  const actionLabel = submittedAt ? 'Change' : 'Add date';
   const steps = getTimeline(submittedAt, toCalendarDate(new Date()), WAIT_WEEKS);
   return (
     <RowGroup>
@@ -28,11 +29,12 @@ export function Timeline({ submittedAt, onEditDate }: TimelineProps): ReactNode 
         title={sentTitle}
         subtitle={sentDetail}
         leading={<Mark state={submittedAt ? 'complete' : 'current'} />}
-        trailing={<Icon name={submittedAt ? 'create-outline' : 'calendar-outline'} />}
-        accessibilityLabel={joinPresent(
-          [sentTitle, sentDetail, submittedAt && 'change the date'],
-          ', ',
-        )}
+        trailing={
+          <Text variant="label" color="primary" maxFontSizeMultiplier={1.4}>
+            {actionLabel}
+          </Text>
+        }
+        accessibilityLabel={`${sentTitle}, ${sentDetail}, ${actionLabel}`}
         onPress={onEditDate}
       />
       {steps.map(({ title, detail, isCurrent }) => (

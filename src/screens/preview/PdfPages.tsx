@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStylesHook, useColors } from '@/hooks/useColors';
 import { useServices } from '@/hooks/useServices';
 import type { PdfViewerProps } from '@/services/types';
@@ -14,6 +15,7 @@ const LETTER_ASPECT_RATIO = 8.5 / 11;
 interface PdfPagesProps {
   /** Null while the viewer must not mount yet. */
   uri: string | null;
+  hasZoomHint: boolean;
   /** Called when the viewer throws, reports an error or times out. Must be a stable reference. */
   onFailure: () => void;
 }
@@ -24,7 +26,7 @@ const Viewer = memo(function Viewer(props: PdfViewerProps): ReactNode {
   return <PdfViewer {...props} />;
 });
 
-export function PdfPages({ uri, onFailure }: PdfPagesProps): ReactNode {
+export function PdfPages({ uri, hasZoomHint, onFailure }: PdfPagesProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const width = useWindowDimensions().width - 2 * SPACING.lg;
@@ -34,6 +36,8 @@ export function PdfPages({ uri, onFailure }: PdfPagesProps): ReactNode {
   const [pageCount, setPageCount] = useState<number | null>(null);
   const [pageNumber, setPageNumber] = useState(1);
   const isLoading = pageCount === null;
+  const caption = isLoading ? 'Opening your PDF…' : `Page ${pageNumber} of ${pageCount}`;
+  useAnnouncement(isLoading ? null : caption);
 
   useEffect(() => {
     if (!isLoading) return;
@@ -66,9 +70,16 @@ export function PdfPages({ uri, onFailure }: PdfPagesProps): ReactNode {
           </View>
         )}
       </View>
-      <Text variant="secondary" color="textSecondary" aria-live="polite" style={styles.caption}>
-        {isLoading ? 'Opening your PDF…' : `Page ${pageNumber} of ${pageCount}`}
-      </Text>
+      <View style={styles.caption}>
+        <Text variant="secondaryMedium" color="textSecondary">
+          {caption}
+        </Text>
+        {hasZoomHint && !isLoading && (
+          <Text variant="secondary" color="textSecondary">
+            · Pinch to zoom
+          </Text>
+        )}
+      </View>
     </>
   );
 }
@@ -81,5 +92,10 @@ const useStyles = createStylesHook((colors) => ({
     boxShadow: `0 0 0 1px ${colors.divider}, 0 4px 12px ${colors.shadow}`,
   },
   loading: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surface },
-  caption: { textAlign: 'center' },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.xs,
+  },
 }));

@@ -18,8 +18,8 @@ import { PdfPages } from './PdfPages';
 import { useIsTransitionFinished } from './useIsTransitionFinished';
 import { ViewerFallback } from './ViewerFallback';
 
-/** Below this window height, in text-scaled points, the pages need the room of a subtitle. */
-const MIN_HEIGHT_FOR_SUBTITLE = 640;
+/** Below this window height, in text-scaled points, the pages need the room that hints take. */
+const MIN_HEIGHT_FOR_HINTS = 640;
 
 export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): ReactNode {
   const { requestId } = route.params;
@@ -28,7 +28,7 @@ export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): Re
   const { showSnackbar } = useFeedback();
   const { locatePdf, locatePdfToSend } = useStoredPdf(requestId);
   const { height, fontScale } = useWindowDimensions();
-  const hasSubtitle = height / fontScale >= MIN_HEIGHT_FOR_SUBTITLE;
+  const hasHints = height / fontScale >= MIN_HEIGHT_FOR_HINTS;
 
   const [uri, setUri] = useState<string | null>(null);
   useEffect(() => void locatePdf().then(setUri), [locatePdf]);
@@ -54,7 +54,11 @@ export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): Re
         {hasViewerFailed ? (
           <ViewerFallback requestId={requestId} />
         ) : (
-          <PdfPages uri={isTransitionFinished ? uri : null} onFailure={showFallback} />
+          <PdfPages
+            uri={isTransitionFinished ? uri : null}
+            hasZoomHint={hasHints}
+            onFailure={showFallback}
+          />
         )}
         <RowGroup>
           {isPdfOutdated ? (
@@ -62,14 +66,14 @@ export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): Re
               icon="time-outline"
               title="This PDF is outdated"
               titleColor="warning"
-              subtitle={hasSubtitle ? 'Create a new one with your changes' : null}
+              subtitle={hasHints ? 'Create a new one with your changes' : null}
               onPress={() => navigation.popTo('Export', { requestId })}
             />
           ) : (
             <Row
               icon="paper-plane-outline"
               title={submittedAt ? 'Next steps' : 'Send it to the City'}
-              subtitle={hasSubtitle ? 'Where to send it and what happens next' : null}
+              subtitle={hasHints ? 'How to send it, and what comes next' : null}
               onPress={() => navigation.navigate('NextSteps', { requestId })}
             />
           )}

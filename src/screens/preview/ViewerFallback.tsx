@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -32,12 +32,15 @@ export function ViewerFallback({ requestId }: { requestId: string }): ReactNode 
         title={TITLE}
         message="Your PDF is saved. You can open it in your phone’s print preview, or share it."
       >
-        <ButtonRow>
+        <View style={styles.action}>
           <Button variant="secondary" icon="open-outline" label="Open the PDF" onPress={openPdf} />
-        </ButtonRow>
+        </View>
       </EmptyState>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center' },
+  action: { alignSelf: 'stretch' },
+});

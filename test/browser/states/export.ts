@@ -11,7 +11,7 @@ async function createPdf(page, query, expectedText) {
 
 async function openLastPdf(page, query, expectedText) {
   await openExport(page, query);
-  await pressButton(page, /^PDF created/);
+  await pressButton(page, /^Your (last )?PDF/);
   await page.getByText(expectedText).waitFor();
 }
 
