@@ -21,7 +21,7 @@ h1 { font-size: 20pt; }
 h2 { padding: 11pt 0 4pt; color: ${primary}; font-size: 10.5pt; break-after: avoid; }
 .subtitle, .label, .empty, footer { color: ${textSecondary}; }
 .subtitle { font-size: 9.5pt; }
-section { break-inside: avoid; }
+.row, section:last-child { break-inside: avoid; }
 
 .row { display: table; width: 100%; margin-top: -1px; table-layout: fixed; border-collapse: collapse; }
 .cell { display: table-cell; padding: 3pt 6pt 4pt; border: 1px solid ${outline}; vertical-align: top; }

@@ -79,6 +79,14 @@ test('every field at its limit prints whole and inside the margins', async ({ br
   expect(findItemsInMargins(pdf)).toEqual([]);
 });
 
+test('an ordinary request with the longest notes stays on one page', async ({ browser }) => {
+  const notes = 'She walked here every morning, whatever the season. '.repeat(10).slice(0, 500);
+
+  const { pageCount } = await printRequest(browser, BENCH_CONTENT, { notes });
+
+  expect(pageCount).toBe(1);
+});
+
 test('notes of 250 lines continue over pages and leave none blank', async ({ browser }) => {
   const pdf = await printRequest(browser, BENCH_CONTENT, { notes: '#\n'.repeat(250) });
 
