@@ -33,11 +33,13 @@ test('iOS shows an inline calendar limited to the range', () => {
   expect(screen.getByTestId('calendar').props).toMatchObject({ ...DATES, display: 'inline' });
 });
 
-test('iOS reports the selected date', () => {
+test('iOS reports a date only when the user confirms it', () => {
   render(<DatePicker {...DATES} {...callbacks} />);
 
   fireEvent(screen.getByTestId('calendar'), 'valueChange', {}, SELECTED_DATE);
+  expect(callbacks.onSelect).not.toHaveBeenCalled();
 
+  fireEvent.press(screen.getByRole('button', { name: 'Use this date' }));
   expect(callbacks.onSelect).toHaveBeenCalledWith(SELECTED_DATE);
 });
 

@@ -1,7 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { useColors } from '@/hooks/useColors';
 
 import type { DatePickerProps } from '../types';
@@ -26,18 +27,24 @@ function AndroidDateDialog({ onSelect, onCancel, ...dates }: DatePickerProps): n
   return null;
 }
 
+/** Needs a button: the calendar reports each turn of its month wheel, and no tap on its own value. */
 function IosCalendar({ value, minimumDate, maximumDate, onSelect }: DatePickerProps): ReactNode {
   const { primary } = useColors();
+  const [selectedDate, setSelectedDate] = useState(value);
   return (
-    <DateTimePicker
-      mode="date"
-      display="inline"
-      value={value}
-      minimumDate={minimumDate}
-      maximumDate={maximumDate}
-      accentColor={primary}
-      onValueChange={(_event, date) => onSelect(date)}
-    />
+    <>
+      <DateTimePicker
+        mode="date"
+        display="inline"
+        value={selectedDate}
+        minimumDate={minimumDate}
+        maximumDate={maximumDate}
+        accentColor={primary}
+        style={{ alignSelf: 'center' }}
+        onValueChange={(_event, date) => setSelectedDate(date)}
+      />
+      <Button label="Use this date" onPress={() => onSelect(selectedDate)} />
+    </>
   );
 }
 

@@ -9,7 +9,9 @@ interface BlobUtilServices {
 }
 
 function UnavailablePdfViewer({ onError }: PdfViewerProps): null {
-  useEffect(() => onError(), [onError]);
+  useEffect(() => {
+    onError();
+  }, [onError]);
   return null;
 }
 
