@@ -1,4 +1,4 @@
-import { chromium, type Browser } from 'playwright-core';
+import { chromium, type Browser, type Page } from 'playwright-core';
 import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
@@ -20,13 +20,17 @@ export function launchChromium(): Promise<Browser> {
   return chromium.launch({ executablePath: findChromium() });
 }
 
-/** Prints `html` as the phone does: Letter size, no margins, no backgrounds, no network. */
+export function openPrintPage(browser: Browser): Promise<Page> {
+  return browser.newPage({ javaScriptEnabled: false, offline: true });
+}
+
+/** Prints `html` as the phone does: Letter size, no margins, no backgrounds. */
+export async function printInPage(page: Page, html: string): Promise<Buffer> {
+  await page.setContent(html);
+  return page.pdf({ format: 'Letter' });
+}
+
 export async function printHtml(browser: Browser, html: string): Promise<Buffer> {
-  const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
-  try {
-    await page.setContent(html);
-    return await page.pdf({ format: 'Letter' });
-  } finally {
-    await page.close();
-  }
+  const page = await openPrintPage(browser);
+  return printInPage(page, html).finally(() => page.close());
 }

@@ -51,7 +51,7 @@ export function AnswerCard({ answerSection, onChange, children }: AnswerCardProp
       </View>
       <Divider />
       <View style={styles.answers}>
-        {children}
+        {children && <View style={[styles.answer, styles.fullWidth]}>{children}</View>}
         {answers.map((answer) => (
           <View
             key={answer.label}

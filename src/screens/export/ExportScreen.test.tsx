@@ -37,6 +37,12 @@ test('Check your answers shows the printed values', async () => {
   }
 });
 
+test('Check your answers shows the signature', async () => {
+  await openSection('Export', SIGNED_SEED);
+
+  expect(screen.getByRole('img', { name: 'Your saved signature' })).toBeOnTheScreen();
+});
+
 test('Check your answers omits a species that a bench does not print', async () => {
   await openSection('Export', {
     content: { ...BENCH_CONTENT, dedication: TREE_CONTENT.dedication },

@@ -11,6 +11,7 @@ import { getProgress } from '@/domain/progress';
 import { useRequest } from '@/hooks/useRequest';
 import { useSectionNavigation } from '@/hooks/useSectionNavigation';
 import type { ScreenProps } from '@/navigation/routes';
+import { SignatureThumbnail } from '@/screens/signature/SignatureThumbnail';
 
 import { AnswerCard } from './AnswerCard';
 import { ExportFooter } from './ExportFooter';
@@ -90,7 +91,12 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
           key={answerSection.section}
           answerSection={answerSection}
           onChange={() => openSection({ section: answerSection.section })}
-        />
+        >
+          {answerSection.section === 'signature' && (
+            // The thumbnail loads its strokes on mount, and signing again changes `updatedAt`.
+            <SignatureThumbnail key={request.updatedAt} requestId={requestId} applicantName="" />
+          )}
+        </AnswerCard>
       ))}
     </ScrollScreen>
   );
