@@ -24,6 +24,12 @@ export default defineConfig({
   projects: [
     { name: 'browser', testDir: 'test/browser', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'test/browser', testMatch: 'screenshots.ts' },
+    {
+      name: 'benchmark',
+      testDir: 'benchmarks/browser',
+      testMatch: '*.benchmark.ts',
+      timeout: 600_000,
+    },
   ],
   webServer: {
     command: `npm run dev -- --no-dev --minify --port ${port}`,
