@@ -1,8 +1,11 @@
 import { getApplicantName } from './applicant';
+import { formatLongDate } from './dates';
 import { REQUEST_TYPE_LABELS } from './labels';
+import type { Park } from './park';
+import { getChoiceProblem } from './parkChoices';
+import { getProblemLabel } from './parkMessages';
 import { countPlaqueLines } from './plaque';
 import type { Progress } from './progress';
-import { formatLongDate } from './dates';
 import type { CommemorativeRequest } from './request';
 import { formatCount, isBlank, joinPresent } from './text';
 
@@ -25,6 +28,7 @@ export interface SectionSummary {
 }
 
 type Summary = Omit<SectionSummary, 'section'>;
+type ParkFinder = (parkId: string) => Park | undefined;
 
 function createSummary(isComplete: boolean, summary: string): Summary {
   return { state: isComplete ? 'complete' : 'incomplete', summary };
@@ -40,7 +44,16 @@ function summarizeBlockers({ blockers }: Progress, section: Section): Summary | 
   );
 }
 
-function summarizeParks({ parkChoices }: CommemorativeRequest, progress: Progress): Summary {
+function summarizeParks(
+  { parkChoices, type }: CommemorativeRequest,
+  progress: Progress,
+  findPark: ParkFinder,
+): Summary {
+  for (const choice of [parkChoices.first, parkChoices.second]) {
+    const problem = choice && getChoiceProblem(findPark(choice.parkId), type);
+    if (problem)
+      return { state: 'warning', summary: `${choice.parkName}: ${getProblemLabel(problem, type)}` };
+  }
   const names = joinPresent([parkChoices.first?.parkName, parkChoices.second?.parkName], ', then ');
   return summarizeBlockers(progress, 'parks') ?? createSummary(true, names);
 }
@@ -83,11 +96,12 @@ function summarizeExport(request: CommemorativeRequest, { status, blockers }: Pr
 export function getSectionSummaries(
   request: CommemorativeRequest,
   progress: Progress,
+  findPark: ParkFinder,
 ): SectionSummary[] {
   const { doneCount, itemCount } = progress;
   return [
     { section: 'type', ...createSummary(true, REQUEST_TYPE_LABELS[request.type]) },
-    { section: 'parks', ...summarizeParks(request, progress) },
+    { section: 'parks', ...summarizeParks(request, progress, findPark) },
     { section: 'applicant', ...summarizeApplicant(request, progress) },
     { section: 'dedication', ...summarizeDedication(request, progress) },
     { section: 'signature', ...summarizeSignature(request) },

@@ -1,5 +1,9 @@
 require('react-native-reanimated').setUpTests();
 
+// The preset reports version 1000, for which React Navigation calls a deprecated API.
+const [major, minor, patch] = require('react-native/package.json').version.split('.').map(Number);
+require('react-native').Platform.constants.reactNativeVersion = { major, minor, patch };
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

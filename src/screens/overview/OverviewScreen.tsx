@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { Row } from '@/components/ui/Row';
+import { findPark } from '@/data/parks';
 import { getRequestTitle, OCCASION_LABELS, REQUEST_TYPE_LABELS } from '@/domain/labels';
 import { getProgress } from '@/domain/progress';
 import { getSectionSummaries, SECTION_TITLES, type Section } from '@/domain/sections';
@@ -65,7 +66,7 @@ export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): 
         </RowGroup>
       )}
       <RowGroup>
-        {getSectionSummaries(request, progress).map((summary) => (
+        {getSectionSummaries(request, progress, findPark).map((summary) => (
           <SectionRow
             key={summary.section}
             {...summary}

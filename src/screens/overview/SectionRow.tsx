@@ -4,6 +4,8 @@ import { Mark } from '@/components/ui/Mark';
 import { Row } from '@/components/ui/Row';
 import { SECTION_TITLES, type SectionSummary } from '@/domain/sections';
 
+const STATE_LABELS = { complete: 'complete', incomplete: 'incomplete', warning: 'needs attention' };
+
 export function SectionRow(props: SectionSummary & { onPress: () => void }): ReactNode {
   const { section, state, summary, onPress } = props;
   const title = SECTION_TITLES[section];
@@ -14,7 +16,7 @@ export function SectionRow(props: SectionSummary & { onPress: () => void }): Rea
       subtitleColor={state === 'warning' ? 'warning' : undefined}
       subtitleLineCount={2}
       leading={<Mark state={state === 'incomplete' ? 'empty' : state} />}
-      accessibilityLabel={`${title}, ${state === 'complete' ? 'complete' : 'incomplete'}, ${summary}`}
+      accessibilityLabel={`${title}, ${STATE_LABELS[state]}, ${summary}`}
       onPress={onPress}
     />
   );

@@ -1,4 +1,12 @@
-import { getButton, getInput, openRequest, openSection, pressButton } from '../support/actions';
+import {
+  getButton,
+  getFirstCard,
+  getInput,
+  openRequest,
+  openSection,
+  pressButton,
+} from '../support/actions';
+import { swipeCard } from '../support/swipe';
 
 async function openList(page, query) {
   await page.goto(`/?${query}`);
@@ -25,13 +33,7 @@ export const REQUESTS_STATES = {
   'requests-unreadable': (page) => openList(page, 'sample=unreadable'),
   async 'requests-swiped'(page) {
     await openList(page, 'sample=family');
-    const { x, y, width } = await getButton(page, /of 8 done/)
-      .first()
-      .boundingBox();
-    await page.mouse.move(x + width - 20, y + 60);
-    await page.mouse.down();
-    await page.mouse.move(x + width - 160, y + 60, { steps: 10 });
-    await page.mouse.up();
+    await swipeCard(page, getFirstCard(page));
   },
   'launch-failure': (page) => openList(page, 'fault=database-failure'),
   'launch-newer-database': (page) => openList(page, 'sample=empty&fault=newer-database'),
