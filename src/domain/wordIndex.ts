@@ -85,7 +85,7 @@ export function createWordIndex(documents: string[][]): WordLookup {
   const directCache = new Map<string, TermMatch>();
   const typoCache = new Map<string, TermMatch>();
   return (term, isTypoAllowed) => {
-    const canHaveTypo = isTypoAllowed && term.length >= MIN_TYPO_LENGTH && !/^\d+$/.test(term);
+    const canHaveTypo = isTypoAllowed && term.length >= MIN_TYPO_LENGTH && !/\d/.test(term);
     const cache = canHaveTypo ? typoCache : directCache;
     const match =
       cache.get(term) ??

@@ -47,7 +47,7 @@ export function useParkChoiceActions(request: CommemorativeRequest): ParkChoiceA
 
   function createSpotAction(parkId: string) {
     return {
-      label: type === 'bench_plaque' ? 'Which bench?' : 'Add a spot',
+      label: 'Add spot',
       onPress: () =>
         navigation.navigate('ParkDetail', { requestId, parkId, field: 'preferredLocation' }),
     };

@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { useEffect } from 'react';
 import { Text, View } from 'react-native';
 
-import { bundledPostalAreaLookup } from '@/services/postalAreaLookup';
-
 import { CACHE_URI, createFileStorage } from '../../dev/services/fileStorage';
+import { createFakePostalAreaLookup } from './postalAreaLookup';
 import { openSqlite } from './sqlite';
 
 export const FAKE_PNG_BASE64 = Buffer.from('fake PNG').toString('base64');
@@ -60,7 +59,7 @@ export function createFakeServices({ connection = openSqlite(), fileEntries = ne
     sharing: { shareFile: jest.fn(async () => undefined) },
     imageCapture: { capturePng: jest.fn(async () => FAKE_PNG_BASE64) },
     connectivity: createFakeConnectivity(),
-    postalAreaLookup: { getCentre: jest.fn(bundledPostalAreaLookup.getCentre) },
+    postalAreaLookup: createFakePostalAreaLookup(),
     mail: { composeMessage: jest.fn(async () => 'opened') },
     clipboard: { copyText: jest.fn(async () => undefined) },
     haptics: { playConfirmation: jest.fn() },

@@ -8,13 +8,19 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useColors';
 
 const COLLAPSED_COUNT = 5;
+/** What matters most to someone who comes to sit, so these are never collapsed. */
+const VISITOR_AMENITIES = ['Beach', 'Outdoor parking lot', 'Picnic site', 'Playground', 'Washroom'];
 
 export function Amenities({ amenities }: { amenities: string[] }): ReactNode {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(amenities.length <= COLLAPSED_COUNT + 1);
   if (amenities.length === 0) return null;
 
-  const shownAmenities = isExpanded ? amenities : amenities.slice(0, COLLAPSED_COUNT);
+  const orderedAmenities = [
+    ...amenities.filter((amenity) => VISITOR_AMENITIES.includes(amenity)),
+    ...amenities.filter((amenity) => !VISITOR_AMENITIES.includes(amenity)),
+  ];
+  const shownAmenities = orderedAmenities.slice(0, isExpanded ? undefined : COLLAPSED_COUNT);
   const hiddenCount = amenities.length - shownAmenities.length;
   return (
     <>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Badge } from '@/components/ui/Badge';
 import { Button, ButtonRow } from '@/components/ui/Button';
@@ -26,6 +27,7 @@ export function ParkDetailScreen({ navigation, route }: ScreenProps<'ParkDetail'
   const { requestId, parkId, field } = route.params;
   const request = useRequest(requestId);
   const actions = useParkChoiceActions(request);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const park = findPark(parkId);
   const chosenRank = getChoiceRank(request.parkChoices, parkId);
   const choice = chosenRank && request.parkChoices[chosenRank];
@@ -74,7 +76,8 @@ export function ParkDetailScreen({ navigation, route }: ScreenProps<'ParkDetail'
           />
         )
       }
-      footer={<ButtonRow>{CHOICE_RANKS.map(renderButton)}</ButtonRow>}
+      // Two stacked buttons and a keyboard would leave a small phone no room for the input.
+      footer={!isKeyboardVisible && <ButtonRow>{CHOICE_RANKS.map(renderButton)}</ButtonRow>}
     >
       {problem && (
         <Notice

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/Chip';
+import { SPACING } from '@/constants/theme';
 
 import { ALL_DISTRICTS_LABEL } from './DistrictSheet';
 import { NotFoundNotice, OfflineNotice } from './LookupNotices';
@@ -19,7 +21,13 @@ export function ParkFilters({ distanceSort, district, onOpenSheet }: ParkFilters
   const districtLabel = district ?? ALL_DISTRICTS_LABEL;
   return (
     <>
-      <ChipRow>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.chips}
+      >
         <Chip
           icon={origin ? 'navigate' : 'navigate-outline'}
           label={origin ? `Nearest to ${prefix}` : 'Sort by distance'}
@@ -33,7 +41,7 @@ export function ParkFilters({ distanceSort, district, onOpenSheet }: ParkFilters
           isSelected={district !== null}
           onPress={() => onOpenSheet('district')}
         />
-      </ChipRow>
+      </ScrollView>
       {failure === 'UNAVAILABLE' && (
         <OfflineNotice onRetry={isOffline ? undefined : () => setPrefix(prefix)} />
       )}
@@ -43,3 +51,9 @@ export function ParkFilters({ distanceSort, district, onOpenSheet }: ParkFilters
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The chips stay on one line and scroll to the edges of the screen.
+  scroller: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

@@ -1,5 +1,14 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -17,7 +26,12 @@ type Item = string | { park: Park; section: ParkSection };
 // Scroll anchoring would follow a row through each new search result.
 const SCROLL_ANCHORING = { disabled: true };
 
+export interface ParkListRef {
+  scrollToTop(): void;
+}
+
 interface ParkListProps {
+  ref: Ref<ParkListRef>;
   /** A new value scrolls the list to its top. */
   sections: ParkSection[];
   choices: ParkChoices;
@@ -41,22 +55,28 @@ function getItemType(item: Item): string {
   return typeof item === 'string' ? 'heading' : 'park';
 }
 
-export function ParkList(props: ParkListProps): ReactNode {
+export function ParkList({ ref, ...props }: ParkListProps): ReactNode {
   const { sections, choices, origin, header, emptyState, bottomInset, onOpenPark } = props;
   const listRef = useRef<FlashListRef<Item>>(null);
   const headerHeightRef = useRef(0);
+  const scrollOffsetRef = useRef(0);
   const items = useMemo(() => sections.flatMap(toItems), [sections]);
 
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [sections]);
+  const scrollToOffset = useCallback((offset: number) => {
+    scrollOffsetRef.current = offset;
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  }, []);
+
+  useEffect(() => scrollToOffset(0), [sections, scrollToOffset]);
+  useImperativeHandle(ref, () => ({ scrollToTop: () => scrollToOffset(0) }));
 
   /** Keeps the visible rows in place when the header grows or shrinks above them. */
   function handleHeaderLayout({ nativeEvent }: LayoutChangeEvent): void {
     const previousHeight = headerHeightRef.current;
     const { height } = nativeEvent.layout;
     headerHeightRef.current = height;
-    const offset = listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
-    if (offset <= previousHeight) return;
-    listRef.current?.scrollToOffset({ offset: offset + height - previousHeight, animated: false });
+    const offset = scrollOffsetRef.current;
+    if (offset > previousHeight) scrollToOffset(offset + height - previousHeight);
   }
 
   const renderItem = useCallback(
@@ -94,6 +114,7 @@ export function ParkList(props: ParkListProps): ReactNode {
       ListHeaderComponent={<View onLayout={handleHeaderLayout}>{header}</View>}
       ListEmptyComponent={emptyState}
       contentContainerStyle={{ paddingBottom: bottomInset + SPACING.lg }}
+      onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.y)}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -21,7 +21,7 @@ import { DistrictSheet } from './DistrictSheet';
 import { NearbyParks } from './NearbyParks';
 import { NoMatches } from './NoMatches';
 import { ParkFilters, type FilterSheet } from './ParkFilters';
-import { ParkList } from './ParkList';
+import { ParkList, type ParkListRef } from './ParkList';
 import { SearchField } from './SearchField';
 import { useDistanceSort } from './useDistanceSort';
 import { useParkSections } from './useParkSections';
@@ -41,6 +41,7 @@ export function ParkPickerScreen({ navigation, route }: ScreenProps<'ParkPicker'
   const distanceSort = useDistanceSort();
   const sections = useParkSections(query, { type, district, origin: distanceSort.origin });
   const searchRef = useRef<TextInput>(null);
+  const listRef = useRef<ParkListRef>(null);
 
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const isCompact = useWindowDimensions().height - keyboardHeight < COMPACT_HEIGHT && !openSheet;
@@ -54,6 +55,13 @@ export function ParkPickerScreen({ navigation, route }: ScreenProps<'ParkPicker'
   function changeQuery(text: string): void {
     setQuery(text);
     setFirstIdAtLastKeystroke(firstPark?.id);
+  }
+
+  function handleEmptySlotPress(): void {
+    if (!firstPark) return searchRef.current?.focus();
+    Keyboard.dismiss();
+    setFirstIdAtLastKeystroke(undefined);
+    listRef.current?.scrollToTop();
   }
 
   function clearFilters(): void {
@@ -74,9 +82,11 @@ export function ParkPickerScreen({ navigation, route }: ScreenProps<'ParkPicker'
       <ParkChoiceNotices request={request} />
       <ParkFilters distanceSort={distanceSort} district={district} onOpenSheet={setOpenSheet} />
       {isSuggesting && <NearbyParks firstPark={firstPark} type={type} onOpenPark={openPark} />}
-      <Text variant="secondary" color="textSecondary">
-        Parks for {describeType(type)}. {PARK_ROOM_STATEMENT}
-      </Text>
+      {sections.length > 0 && (
+        <Text variant="secondary" color="textSecondary">
+          Parks for {describeType(type)}. {PARK_ROOM_STATEMENT}
+        </Text>
+      )}
     </View>
   );
 
@@ -94,16 +104,24 @@ export function ParkPickerScreen({ navigation, route }: ScreenProps<'ParkPicker'
           request={request}
           isCompact={isCompact}
           onOpenPark={openPark}
-          onPressEmptySlot={() => searchRef.current?.focus()}
+          onPressEmptySlot={handleEmptySlotPress}
         />
         <SearchField ref={searchRef} query={query} onChange={changeQuery} />
       </View>
       <ParkList
+        ref={listRef}
         sections={sections}
         choices={parkChoices}
         origin={distanceSort.origin}
         header={!isCompact && listHeader}
-        emptyState={<NoMatches query={query} district={district} onClear={clearFilters} />}
+        emptyState={
+          <NoMatches
+            query={query}
+            district={district}
+            isCompact={isCompact}
+            onClear={clearFilters}
+          />
+        }
         bottomInset={keyboardHeight}
         onOpenPark={openPark}
       />
