@@ -7,6 +7,11 @@ const MAX_PNG_SIZE: Size = { width: 1200, height: 480 };
 
 export type Bounds = Position & Size;
 
+interface CaptureSizes {
+  viewSize: Size;
+  pixelSize: Size;
+}
+
 /** Returns the whole-unit rectangle around `strokes`, with a margin that covers the pen's width. */
 export function getSignatureBounds(strokes: Stroke[]): Bounds {
   const points = strokes.flat();
@@ -26,10 +31,18 @@ export function getSignatureBounds(strokes: Stroke[]): Bounds {
   };
 }
 
-/** Returns the size, in pixels, of the PNG of a signature with `bounds`. */
-export function getPngSize(bounds: Bounds): Size {
-  const { width, height } = fitSize(bounds, MAX_PNG_SIZE);
-  return { width: Math.round(width), height: Math.round(height) };
+/**
+ * Returns the size of the view that is captured for a signature with `bounds`, and of its PNG.
+ * The view has a whole number of points and the PNG has exactly its pixels, so none is resampled.
+ */
+export function getCaptureSizes(bounds: Bounds, pixelRatio: number): CaptureSizes {
+  const fittedSize = fitSize(bounds, MAX_PNG_SIZE);
+  const width = Math.round(fittedSize.width / pixelRatio);
+  const height = Math.round(fittedSize.height / pixelRatio);
+  return {
+    viewSize: { width, height },
+    pixelSize: { width: Math.round(width * pixelRatio), height: Math.round(height * pixelRatio) },
+  };
 }
 
 export function formatViewBox({ x, y, width, height }: Bounds): string {

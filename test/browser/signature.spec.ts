@@ -66,12 +66,18 @@ test.describe('on a 320 × 568 screen', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
   test('the PNG has print resolution and is not stretched from fewer pixels', async ({ page }) => {
-    const { width, height, colors } = await savePng(page);
+    const line = [
+      { x: 50, y: 200 },
+      { x: 550, y: 200 },
+    ];
 
+    const { width, height, colors } = await savePng(page, [line, [{ x: 50, y: 99 }]]);
+
+    // A sharp horizontal line has one blended pixel above and one below in each column.
     const [background, ink] = colors;
-    const edgeCount = width * height - background.count - ink.count;
+    const blendedCount = width * height - background.count - ink.count;
     expect(width).toBeGreaterThan(1000);
-    expect(edgeCount).toBeLessThan(0.35 * ink.count);
+    expect(blendedCount / width).toBeLessThan(2.3);
   });
 
   test('the pad and its buttons are in view without scrolling', async ({ page }) => {

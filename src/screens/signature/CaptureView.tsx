@@ -2,7 +2,7 @@ import { memo, type ReactNode, type Ref } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { getPngSize, getSignatureBounds } from '@/domain/signatureImage';
+import { getCaptureSizes, getSignatureBounds } from '@/domain/signatureImage';
 import { useColors } from '@/hooks/useColors';
 
 import { CroppedSignature } from './CroppedSignature';
@@ -27,12 +27,8 @@ export const CaptureView = memo(function CaptureView({
   if (strokes.length === 0) return null;
 
   const bounds = getSignatureBounds(strokes.map(({ points }) => points));
-  const pngSize = getPngSize(bounds);
-  const style = {
-    width: pngSize.width / PixelRatio.get(),
-    height: pngSize.height / PixelRatio.get(),
-    backgroundColor: signatureBackground,
-  };
+  const { viewSize } = getCaptureSizes(bounds, PixelRatio.get());
+  const style = { ...viewSize, backgroundColor: signatureBackground };
   return (
     <View aria-hidden style={styles.frame}>
       <View ref={viewRef} collapsable={false} style={style}>

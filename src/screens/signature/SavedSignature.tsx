@@ -36,7 +36,7 @@ export function SavedSignature({ request, signedAt, onSignAgain }: SavedSignatur
     >
       <View style={styles.heading}>
         <Mark state="complete" />
-        <Text role="heading" variant="headline" style={styles.title}>
+        <Text role="heading" variant="headline">
           Signature saved
         </Text>
       </View>
@@ -53,6 +53,5 @@ export function SavedSignature({ request, signedAt, onSignAgain }: SavedSignatur
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
 });

@@ -81,7 +81,7 @@ export function UprightLayout(
         // Brings a new notice into view.
         onContentSizeChange={() => scrollRef.current?.scrollTo({ y: 0, animated: false })}
         style={styles.below}
-        contentContainerStyle={styles.scrollContent}
+        contentContainerStyle={[styles.scrollContent, styles.belowContent]}
       >
         {notice}
         {isCompact && <Introduction request={request} />}
@@ -94,14 +94,14 @@ export function UprightLayout(
 }
 
 const styles = StyleSheet.create({
-  above: { flexGrow: 0 },
+  above: { flexGrow: 0, marginBottom: SPACING.md },
   below: { flex: 1, minHeight: 96 },
   scrollContent: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
   },
+  belowContent: { paddingBottom: SPACING.md },
   tools: {
     flexDirection: 'row',
     flexWrap: 'wrap',

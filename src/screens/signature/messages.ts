@@ -53,7 +53,7 @@ export const DISCARD_CONFIRMATION: ConfirmationContent = {
 };
 
 export function describeSaveFailure(error: unknown): PadMessage {
-  const message = `${describeWriteFailure(error)} Your drawing is still here, so you can save again.`;
+  const message = `${describeWriteFailure(error)} Your drawing is still here.`;
   return { title: 'Signature not saved', message, tone: 'error' };
 }
 

@@ -1,10 +1,10 @@
 import pTimeout from 'p-timeout';
 import { useEffect, useState, type RefObject } from 'react';
-import { AccessibilityInfo, type View } from 'react-native';
+import { AccessibilityInfo, PixelRatio, type View } from 'react-native';
 
 import type { Stroke } from '@/domain/signature';
 import { finishStroke } from '@/domain/signatureDrawing';
-import { getPngSize, getSignatureBounds } from '@/domain/signatureImage';
+import { getCaptureSizes, getSignatureBounds } from '@/domain/signatureImage';
 import { validateSignature } from '@/domain/signatureValidation';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -47,7 +47,8 @@ export function useSignatureSave(options: SignatureSaveOptions): SignatureSave {
 
   /** Resolves with null on any failure: the strokes alone are a complete signature. */
   function capturePng(strokes: Stroke[]): Promise<string | null> {
-    const capture = imageCapture.capturePng(captureRef, getPngSize(getSignatureBounds(strokes)));
+    const { pixelSize } = getCaptureSizes(getSignatureBounds(strokes), PixelRatio.get());
+    const capture = imageCapture.capturePng(captureRef, pixelSize);
     return pTimeout(capture, { milliseconds: CAPTURE_TIMEOUT_MS }).catch(() => null);
   }
 
