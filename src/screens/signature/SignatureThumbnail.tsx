@@ -44,7 +44,7 @@ export function SignatureThumbnail(props: SignatureThumbnailProps): ReactNode {
     return <Notice tone="error" title="Couldn’t show your signature" message={message} />;
   }
   return (
-    <View style={styles.paper}>
+    <View style={styles.card}>
       <View style={styles.ink}>
         {image === 'loading' ? (
           <ActivityIndicator aria-label="Loading your signature" color={colors.signatureGuide} />
@@ -69,7 +69,7 @@ export function SignatureThumbnail(props: SignatureThumbnailProps): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  paper: {
+  card: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.lg,
