@@ -1,6 +1,6 @@
 const PHONE_STYLES = `
   :root { color-scheme: light dark; }
-  * { scrollbar-width: none; }
+  * { scrollbar-width: none; overflow-anchor: none; }
   textarea { field-sizing: content; }
   input:focus, textarea:focus { outline: none; }
 `;

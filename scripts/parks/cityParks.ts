@@ -19,7 +19,12 @@ import {
 import { SOURCE_FILES } from './sources';
 import { correctAddress, correctName, parseAmenities } from './spelling';
 
-const facilitySchema = object({ properties: object({ TYPE: textField.required() }) });
+// An unknown type is an error, because it could be a park that would be dropped unnoticed.
+const facilitySchema = object({
+  properties: object({
+    TYPE: textField.required().lowercase().oneOf(['park', 'community centre', 'civic centre']),
+  }),
+});
 
 const parkSchema = object({
   properties: object({
@@ -51,7 +56,7 @@ type ParkRow = SourceRow<InferType<typeof parkSchema>>;
 function readParkRows(filePath: string): ParkRow[] {
   // A community centre can have a park's location id, so the type is checked first.
   const rows = readFeatureRows(filePath)
-    .filter((row) => validateRow(row, facilitySchema).properties.TYPE.toLowerCase() === 'park')
+    .filter((row) => validateRow(row, facilitySchema).properties.TYPE === 'park')
     .map((row) => ({ ...row, value: validateRow(row, parkSchema) }));
   if (rows.length === 0) throw new SourceError(`${filePath}: no row has the TYPE "Park"`);
   return [...indexRows(rows, ({ properties }) => properties.LOCATIONID).values()];

@@ -3,10 +3,12 @@ import { number, string } from 'yup';
 const COORDINATE_DECIMALS = 5;
 
 /** Text with single spaces and straight apostrophes. The City writes a missing value as `None`. */
-export const textField = string().transform((text: string | null) => {
-  const cleanText = text?.replace(/\s+/g, ' ').replaceAll('’', "'").trim().normalize('NFC');
-  return cleanText === 'None' ? '' : cleanText;
-});
+export const textField = string()
+  .transform((text: string | null) => {
+    const cleanText = text?.replace(/\s+/g, ' ').replaceAll('’', "'").trim().normalize('NFC');
+    return cleanText === 'None' ? '' : cleanText;
+  })
+  .matches(/^\P{Cc}*$/u, '${path} must not contain control characters');
 
 /** Accepts the City's location id (`343`) or a park id (`p-0343`), and yields the park id. */
 export const parkIdField = textField

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 
 import { parse, type Info } from 'csv-parse/sync';
@@ -25,7 +26,11 @@ export function readFrom<Value>(origin: string, read: () => Value): Value {
 }
 
 function readText(filePath: string): string {
-  return new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(filePath));
+  const bytes = readFileSync(filePath);
+  if (!isUtf8(bytes)) throw new Error('the file must be saved as utf-8');
+  const text = new TextDecoder().decode(bytes);
+  if (text.trim() === '') throw new Error('the file is empty');
+  return text;
 }
 
 function toSourceRows(filePath: string, values: unknown[]): SourceRow[] {

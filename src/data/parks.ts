@@ -1,8 +1,22 @@
 import type { Park, ParkData } from '@/domain/park';
 
-import parkData from './parks.json';
+function loadParkData(): ParkData {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import runs at launch
+  return require('./parks.json');
+}
 
-export const PARK_DATA = parkData as ParkData;
+/** Evaluates parks.json when a field is first read, so that launch does not pay for it. */
+export const PARK_DATA: ParkData = {
+  get version() {
+    return loadParkData().version;
+  },
+  get sourceDate() {
+    return loadParkData().sourceDate;
+  },
+  get parks() {
+    return loadParkData().parks;
+  },
+};
 
 /** Returns undefined for a park that the bundled data no longer lists. */
 export function findPark(parkId: string): Park | undefined {

@@ -1,4 +1,4 @@
-import { mkdtempSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -10,6 +10,9 @@ import { SOURCE_FILES } from '../../scripts/parks/sources';
 
 export const RESTRICTIONS_FILE = 'restrictions.csv';
 export const RESTRICTIONS_HEADER = 'park_id,excluded_types,reason,source';
+
+const rootDirectory = mkdtempSync(path.join(tmpdir(), 'heartwood-parks-'));
+afterAll(() => rmSync(rootDirectory, { recursive: true }));
 
 export function createFacility(locationId, properties = {}, point = [-79.4000049, 43.7000051]) {
   return {
@@ -47,7 +50,7 @@ export function writeParkSources(overrides = {}) {
     restrictions: RESTRICTIONS_HEADER,
     ...overrides,
   };
-  const directory = mkdtempSync(path.join(tmpdir(), 'heartwood-parks-'));
+  const directory = mkdtempSync(path.join(rootDirectory, 'sources-'));
   for (const [source, content] of Object.entries(sources)) {
     const isRaw = typeof content === 'string' || Buffer.isBuffer(content);
     const filePath = path.join(directory, SOURCE_FILES[source] ?? RESTRICTIONS_FILE);
