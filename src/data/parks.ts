@@ -1,7 +1,6 @@
 import type { Park, ParkData } from '@/domain/park';
 
 function loadParkData(): ParkData {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import runs at launch
   return require('./parks.json');
 }
 
