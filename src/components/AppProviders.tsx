@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3DarkTheme; importing it bundles the whole library.
+import { DefaultTheme, ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useColors, useIsDarkScheme } from '@/hooks/useColors';
@@ -19,8 +20,8 @@ interface AppProvidersProps {
 export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
   const [feedbackStore] = useState(createFeedbackStore);
   const { backdrop, primary, surface } = useColors();
-  const baseTheme = useIsDarkScheme() ? MD3DarkTheme : MD3LightTheme;
-  const paperTheme = { ...baseTheme, colors: { ...baseTheme.colors, backdrop, primary, surface } };
+  const colors = { ...DefaultTheme.colors, backdrop, primary, surface };
+  const paperTheme = { ...DefaultTheme, dark: useIsDarkScheme(), colors };
 
   return (
     <GestureHandlerRootView style={styles.root}>

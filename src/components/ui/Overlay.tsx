@@ -2,12 +2,13 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFeedback } from '@/hooks/useFeedback';
 
 import { FadeIn } from './FadeIn';
+import { Portal } from './Portal';
 
 interface OverlayProps {
   accessibilityLabel: string;
