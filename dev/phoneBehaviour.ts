@@ -34,6 +34,7 @@ function cancelClicksAfterDrags(): void {
 /** Removes the browser behaviours that a phone does not have. */
 export function imitatePhoneBehaviour(): void {
   document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_STYLES}</style>`);
+  document.getElementById('root')?.setAttribute('role', 'main');
   disableCoveredScreens();
   cancelClicksAfterDrags();
 }

@@ -19,6 +19,7 @@ export function ProgressBar({ doneCount, itemCount }: ProgressBarProps): ReactNo
   }));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={`Checklist, ${doneCount} of ${itemCount} done`}
       aria-valuemin={0}

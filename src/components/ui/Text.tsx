@@ -15,6 +15,7 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      aria-level={props.role === 'heading' ? 1 : undefined}
       style={[styles[variant], { color: colors[color] }, style]}
       {...props}
     />

@@ -10,8 +10,9 @@ import { useSectionForm } from '@/hooks/useSectionForm';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { HonoreeFields } from './HonoreeFields';
-import { LivePlaquePreview, usePreviewLayout } from './LivePlaquePreview';
+import { LivePlaquePreview } from './LivePlaquePreview';
 import { StaffFields } from './StaffFields';
+import { usePreviewLayout } from './usePreviewLayout';
 import { WordingEditor } from './WordingEditor';
 
 const PREVIEW_CHILD_INDEX = 1;

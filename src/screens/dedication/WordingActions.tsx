@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type RefObject } from 'react';
 import { useWatch } from 'react-hook-form';
-import type { View } from 'react-native';
+import { PixelRatio, type View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { PLAQUE_ASPECT_RATIO } from '@/constants/cityProgram';
@@ -14,10 +14,9 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useServices } from '@/hooks/useServices';
 
 import type { DedicationForm } from './formProps';
+import { usePreviewLayout } from './usePreviewLayout';
 import type { WordingReplacement } from './useWordingReplacement';
 import { WordingIdeasSheet } from './WordingIdeasSheet';
-
-const IMAGE_SIZE = { width: 1120, height: 1120 / PLAQUE_ASPECT_RATIO };
 
 interface WordingActionsProps extends Pick<WordingReplacement, 'replaceLines'> {
   form: DedicationForm;
@@ -36,8 +35,11 @@ export function WordingActions({ form, previewRef, replaceLines }: WordingAction
   const [areIdeasOpen, setAreIdeasOpen] = useState(false);
   const hasWording = countPlaqueLines(lines) > 0;
 
+  // The preview's own pixel size, because capture would stretch it to any other.
+  const width = PixelRatio.getPixelSizeForLayoutSize(usePreviewLayout().width);
+  const imageSize = { width, height: Math.round(width / PLAQUE_ASPECT_RATIO) };
   const { runAction: shareImage } = useAsyncAction(
-    async () => store.sharePlaqueImage(await imageCapture.capturePng(previewRef, IMAGE_SIZE)),
+    async () => store.sharePlaqueImage(await imageCapture.capturePng(previewRef, imageSize)),
     () => showSnackbar({ message: 'Couldn’t share the picture. Try again, or take a screenshot.' }),
   );
 

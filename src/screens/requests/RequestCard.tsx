@@ -74,7 +74,9 @@ export function RequestCard({ request, onDelete }: RequestCardProps): ReactNode 
             <Badges badges={badges} />
           </BadgeRow>
         )}
-        <ProgressBar doneCount={doneCount} itemCount={itemCount} />
+        <View aria-hidden>
+          <ProgressBar doneCount={doneCount} itemCount={itemCount} />
+        </View>
       </Touchable>
     </Card>
   );
