@@ -9,7 +9,7 @@ import {
   type ChoiceRank,
 } from '@/domain/parkChoices';
 import { getProblemLabel, RANK_ORDINALS } from '@/domain/parkMessages';
-import type { CommemorativeRequest, ParkChoice, ParkChoices } from '@/domain/request';
+import type { CommemorativeRequest, ParkChoices } from '@/domain/request';
 import type { RootNavigation } from '@/navigation/routes';
 
 import { useAppStore } from './useAppStore';
@@ -19,18 +19,26 @@ import { useServices } from './useServices';
 interface ParkChoiceActions {
   /** Returns false when the choice is refused. */
   choosePark(park: Park, rank: ChoiceRank): boolean;
-  removePark(choice: ParkChoice): void;
+  removePark(rank: ChoiceRank): void;
   swapParks(): void;
   editPreferredLocation(parkId: string, text: string): void;
 }
 
-/** Edits the park choices of `request` and reports each result in a snackbar. */
-export function useParkChoiceActions(request: CommemorativeRequest): ParkChoiceActions {
-  const { id: requestId, type, parkChoices } = request;
+/** Edits the park choices of a request and reports each result in a snackbar. */
+export function useParkChoiceActions(requestId: string): ParkChoiceActions {
   const navigation = useNavigation<RootNavigation>();
-  const { editRequest } = useAppStore();
+  const { editRequest, getState } = useAppStore();
   const { haptics } = useServices();
   const { showSnackbar, hideSnackbar } = useFeedback();
+
+  function getRequest(): CommemorativeRequest {
+    return getState().requests[requestId]!;
+  }
+
+  /** The action of a snackbar can outlive its request. */
+  function isRequestDeleted(): boolean {
+    return !(requestId in getState().requests);
+  }
 
   function saveChoices(choices: ParkChoices): void {
     // An Undo or Swap that is still on screen would discard this edit.
@@ -38,22 +46,28 @@ export function useParkChoiceActions(request: CommemorativeRequest): ParkChoiceA
     editRequest(requestId, { parkChoices: choices });
   }
 
-  const undoAction = { label: 'Undo', onPress: () => saveChoices(parkChoices) };
+  function createUndoAction(previousChoices: ParkChoices) {
+    return { label: 'Undo', onPress: () => saveChoices(previousChoices) };
+  }
 
   function swapParks(): void {
-    saveChoices(swapChoices(parkChoices));
+    if (isRequestDeleted()) return;
+    saveChoices(swapChoices(getRequest().parkChoices));
     haptics.playConfirmation();
   }
 
   function createSpotAction(parkId: string) {
     return {
       label: 'Add spot',
-      onPress: () =>
-        navigation.navigate('ParkDetail', { requestId, parkId, field: 'preferredLocation' }),
+      onPress() {
+        if (isRequestDeleted()) return;
+        navigation.push('ParkDetail', { requestId, parkId, field: 'preferredLocation' });
+      },
     };
   }
 
   function choosePark(park: Park, requestedRank: ChoiceRank): boolean {
+    const { type, parkChoices } = getRequest();
     const result = setChoice(parkChoices, requestedRank, park, type);
     if (result.outcome === 'ineligible') {
       showSnackbar({ message: getProblemLabel('ineligible', type) });
@@ -70,7 +84,7 @@ export function useParkChoiceActions(request: CommemorativeRequest): ParkChoiceA
     const choiceName = `your ${RANK_ORDINALS[result.rank]} choice`;
     if (result.replacedChoice) {
       const message = `${park.name} replaces ${result.replacedChoice.parkName} as ${choiceName}`;
-      showSnackbar({ message, action: undoAction });
+      showSnackbar({ message, action: createUndoAction(parkChoices) });
     } else {
       const reason = result.rank === requestedRank ? '' : ', as you didn’t have one yet';
       const message = `${park.name} is ${choiceName}${reason}`;
@@ -79,12 +93,17 @@ export function useParkChoiceActions(request: CommemorativeRequest): ParkChoiceA
     return true;
   }
 
-  function removePark({ parkId, parkName }: ParkChoice): void {
+  function removePark(rank: ChoiceRank): void {
+    const { parkChoices } = getRequest();
+    const { parkId, parkName } = parkChoices[rank]!;
     const choices = removeChoice(parkChoices, parkId);
     const promotedChoice = choices.first === parkChoices.first ? null : choices.first;
     const promotion = promotedChoice ? `. ${promotedChoice.parkName} is now your 1st choice.` : '';
     saveChoices(choices);
-    showSnackbar({ message: `${parkName} removed${promotion}`, action: undoAction });
+    showSnackbar({
+      message: `${parkName} removed${promotion}`,
+      action: createUndoAction(parkChoices),
+    });
   }
 
   return {
@@ -92,6 +111,6 @@ export function useParkChoiceActions(request: CommemorativeRequest): ParkChoiceA
     removePark,
     swapParks,
     editPreferredLocation: (parkId, text) =>
-      saveChoices(setPreferredLocation(parkChoices, parkId, text)),
+      saveChoices(setPreferredLocation(getRequest().parkChoices, parkId, text)),
   };
 }

@@ -75,6 +75,18 @@ test('a new choice offers to add a preferred spot', async () => {
   expect(screen.getByLabelText(SPOT_LABEL)).toHaveProp('autoFocus', true);
 });
 
+test('Add spot opens its own park while the detail of the other choice is showing', async () => {
+  const first = { ...RIVERDALE_CHOICE, preferredLocation: 'On the hill' };
+  await openPicker({ parkChoices: { first, second: null } });
+  await choosePark('Kew Gardens', '2nd');
+  await openChoice('1st');
+
+  await pressButton('Add spot');
+
+  expect(screen.getByRole('heading', { name: 'Kew Gardens' })).toBeOnTheScreen();
+  expect(screen.getByLabelText(SPOT_LABEL)).toHaveDisplayValue('');
+});
+
 test('a preferred spot is saved and follows its park through a swap', async () => {
   const services = await openFirstChoice(RIVERDALE_CHOICE);
 

@@ -15,8 +15,9 @@ import {
   type ChoiceRank,
 } from '@/domain/parkChoices';
 import { describeProblem, getProblemLabel, RANK_ORDINALS } from '@/domain/parkMessages';
+import { useAppState } from '@/hooks/useAppStore';
 import { useParkChoiceActions } from '@/hooks/useParkChoiceActions';
-import { useInitialRequest, useRequest } from '@/hooks/useRequest';
+import { useInitialRequest } from '@/hooks/useRequest';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { Amenities } from './Amenities';
@@ -25,24 +26,29 @@ import { PreferredLocationField } from './PreferredLocationField';
 
 export function ParkDetailScreen({ navigation, route }: ScreenProps<'ParkDetail'>): ReactNode {
   const { requestId, parkId, field } = route.params;
-  const request = useRequest(requestId);
-  const actions = useParkChoiceActions(request);
+  const { type, parkChoices: initialChoices } = useInitialRequest(requestId);
+  const actions = useParkChoiceActions(requestId);
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const park = findPark(parkId);
-  const chosenRank = getChoiceRank(request.parkChoices, parkId);
-  const choice = chosenRank && request.parkChoices[chosenRank];
-  const problem = choice && getChoiceProblem(park, request.type);
+
+  // Only these two values are subscribed to, so typing a preferred spot renders only its field.
+  const hasFirstChoice = useAppState(({ requests }) => !!requests[requestId]?.parkChoices.first);
+  const chosenRank = useAppState(({ requests }) => {
+    const request = requests[requestId];
+    return request && getChoiceRank(request.parkChoices, parkId);
+  });
+  const problem = chosenRank && getChoiceProblem(park, type);
 
   // An unlisted park has only its stored name and address, which must outlast its removal.
-  const { first, second } = useInitialRequest(requestId).parkChoices;
+  const { first, second } = initialChoices;
   const storedChoice = first?.parkId === parkId ? first : second;
   const name = park?.name ?? storedChoice?.parkName ?? '';
 
   function handlePress(rank: ChoiceRank): void {
     // The second tap of a double tap would land on the Remove button that replaces Set.
     if (!navigation.isFocused()) return;
-    if (choice && rank === chosenRank) {
-      actions.removePark(choice);
+    if (rank === chosenRank) {
+      actions.removePark(rank);
       navigation.goBack();
     } else if (park && actions.choosePark(park, rank)) {
       navigation.goBack();
@@ -52,7 +58,7 @@ export function ParkDetailScreen({ navigation, route }: ScreenProps<'ParkDetail'
   function renderButton(rank: ChoiceRank): ReactNode {
     const isRemoval = rank === chosenRank;
     if (!isRemoval && (problem || !park)) return null;
-    const primaryRank = chosenRank !== 'second' && request.parkChoices.first ? 'second' : 'first';
+    const primaryRank = chosenRank !== 'second' && hasFirstChoice ? 'second' : 'first';
     return (
       <Button
         key={rank}
@@ -82,7 +88,7 @@ export function ParkDetailScreen({ navigation, route }: ScreenProps<'ParkDetail'
       {problem && (
         <Notice
           tone="warning"
-          title={getProblemLabel(problem, request.type)}
+          title={getProblemLabel(problem, type)}
           message={describeProblem(problem, name)}
         />
       )}
@@ -94,10 +100,10 @@ export function ParkDetailScreen({ navigation, route }: ScreenProps<'ParkDetail'
         </RowGroup>
       )}
       {park && <Amenities amenities={park.amenities} />}
-      {choice && (
+      {chosenRank && (
         <PreferredLocationField
-          type={request.type}
-          initialValue={choice.preferredLocation}
+          requestId={requestId}
+          rank={chosenRank}
           isRequested={field === 'preferredLocation'}
           onChange={(text) => actions.editPreferredLocation(parkId, text)}
         />

@@ -1,20 +1,22 @@
 import { useState, type ReactNode } from 'react';
 
 import { TextField } from '@/components/ui/TextField';
-import type { RequestType } from '@/domain/request';
+import type { ChoiceRank } from '@/domain/parkChoices';
 import { getLengthError } from '@/domain/text';
+import { useInitialRequest } from '@/hooks/useRequest';
 
 interface PreferredLocationFieldProps {
-  type: RequestType;
-  initialValue: string;
+  requestId: string;
+  rank: ChoiceRank;
   /** True when the user opened the screen to fill this field. */
   isRequested: boolean;
   onChange: (text: string) => void;
 }
 
 export function PreferredLocationField(props: PreferredLocationFieldProps): ReactNode {
-  const { type, initialValue, isRequested, onChange } = props;
-  const [text, setText] = useState(initialValue);
+  const { requestId, rank, isRequested, onChange } = props;
+  const { type, parkChoices } = useInitialRequest(requestId);
+  const [text, setText] = useState(parkChoices[rank]?.preferredLocation ?? '');
   const error = getLengthError(text);
   const isExistingBench = type === 'bench_plaque';
   return (

@@ -25,7 +25,7 @@ interface ChoiceBarProps {
 export function ChoiceBar(props: ChoiceBarProps): ReactNode {
   const { request, isCompact, onOpenPark, onPressEmptySlot } = props;
   const { parkChoices, type } = request;
-  const { swapParks } = useParkChoiceActions(request);
+  const { swapParks } = useParkChoiceActions(request.id);
   const slotDistance = (useWindowDimensions().width - 2 * SPACING.lg + MIN_TOUCH_SIZE) / 2;
   const offset = useSharedValue(0);
   const firstStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));

@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ParkChoiceNotices } from '@/components/ParkChoiceNotices';
@@ -22,7 +22,7 @@ import { NearbyParks } from './NearbyParks';
 import { NoMatches } from './NoMatches';
 import { ParkFilters, type FilterSheet } from './ParkFilters';
 import { ParkList, type ParkListRef } from './ParkList';
-import { SearchField } from './SearchField';
+import { SearchField, type SearchFieldRef } from './SearchField';
 import { useDistanceSort } from './useDistanceSort';
 import { useParkSections } from './useParkSections';
 
@@ -40,7 +40,7 @@ export function ParkPickerScreen({ navigation, route }: ScreenProps<'ParkPicker'
   const [openSheet, setOpenSheet] = useState<FilterSheet | null>(null);
   const distanceSort = useDistanceSort();
   const sections = useParkSections(query, { type, district, origin: distanceSort.origin });
-  const searchRef = useRef<TextInput>(null);
+  const searchRef = useRef<SearchFieldRef>(null);
   const listRef = useRef<ParkListRef>(null);
 
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
@@ -65,7 +65,7 @@ export function ParkPickerScreen({ navigation, route }: ScreenProps<'ParkPicker'
   }
 
   function clearFilters(): void {
-    setQuery('');
+    searchRef.current?.clear();
     setDistrict(null);
   }
 
@@ -106,7 +106,7 @@ export function ParkPickerScreen({ navigation, route }: ScreenProps<'ParkPicker'
           onOpenPark={openPark}
           onPressEmptySlot={handleEmptySlotPress}
         />
-        <SearchField ref={searchRef} query={query} onChange={changeQuery} />
+        <SearchField ref={searchRef} onChange={changeQuery} />
       </View>
       <ParkList
         ref={listRef}

@@ -1,4 +1,11 @@
-import type { ReactNode, Ref } from 'react';
+import {
+  startTransition,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -6,16 +13,34 @@ import { TextInput } from '@/components/ui/TextInput';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { getParkMatcher } from '@/data/parkMatcher';
 
+export interface SearchFieldRef {
+  focus(): void;
+  clear(): void;
+}
+
 interface SearchFieldProps {
-  ref: Ref<NativeTextInput>;
-  query: string;
+  ref: Ref<SearchFieldRef>;
   onChange: (query: string) => void;
 }
 
-export function SearchField({ ref, query, onChange }: SearchFieldProps): ReactNode {
+/** Holds the text itself, so a keystroke is painted before the results render. */
+export function SearchField({ ref, onChange }: SearchFieldProps): ReactNode {
+  const [query, setQuery] = useState('');
+  const inputRef = useRef<NativeTextInput>(null);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    startTransition(() => onChange(text));
+  }
+
+  useImperativeHandle(ref, () => ({
+    focus: () => inputRef.current?.focus(),
+    clear: () => changeQuery(''),
+  }));
+
   return (
     <TextInput
-      ref={ref}
+      ref={inputRef}
       accessibilityLabel="Search parks"
       placeholder="Park, street or area"
       icon="search-outline"
@@ -24,7 +49,7 @@ export function SearchField({ ref, query, onChange }: SearchFieldProps): ReactNo
       autoCorrect={false}
       returnKeyType="search"
       value={query}
-      onChangeText={onChange}
+      onChangeText={changeQuery}
       // The index is built while the keyboard opens, not on the first keystroke.
       onFocus={() => getParkMatcher()}
       outlineStyle={styles.outline}
@@ -35,7 +60,7 @@ export function SearchField({ ref, query, onChange }: SearchFieldProps): ReactNo
             accessibilityLabel="Clear search"
             color="textSecondary"
             size={20}
-            onPress={() => onChange('')}
+            onPress={() => changeQuery('')}
           />
         )
       }
