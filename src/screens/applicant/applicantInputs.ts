@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import type { FormTextFieldProps } from '@/components/form/FormTextField';
 import type { Applicant } from '@/domain/request';
 
@@ -26,13 +28,13 @@ export const APPLICANT_INPUTS = {
   },
   unit: {
     label: 'Unit (optional)',
-    autoComplete: 'postal-address-unit',
+    autoComplete: Platform.select({ android: 'postal-address-unit' } as const),
     textContentType: 'streetAddressLine2',
     nextField: 'city',
   },
   city: {
     label: 'City',
-    autoComplete: 'postal-address-locality',
+    autoComplete: Platform.select({ android: 'postal-address-locality' } as const),
     textContentType: 'addressCity',
     nextField: 'postalCode',
   },
