@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { Dimensions } from 'react-native';
 
 import { App } from '@/App';
 import type { Services } from '@/services/types';
@@ -27,8 +28,11 @@ async function createServices(parameters: URLSearchParams): Promise<Services> {
 if (needsPhoneFrame()) {
   showPhoneFrame();
 } else {
+  const parameters = new URLSearchParams(location.search);
   imitatePhoneBehaviour();
-  createServices(new URLSearchParams(location.search)).then(
+  // A browser always reports 1. The large-text screenshots set it, and scale the text themselves.
+  Dimensions.get('window').fontScale = Number(parameters.get('fontScale') ?? 1);
+  createServices(parameters).then(
     (services) => registerRootComponent(() => <App services={services} />),
     (error) => document.body.replaceChildren(String(error)),
   );

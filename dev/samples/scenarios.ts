@@ -46,6 +46,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   unsigned: createScenario({ content: BENCH_CONTENT }),
   signed: createScenario(SIGNED_SEED),
   tree: createScenario({ content: TREE_CONTENT, stage: 'signed' }),
+  'unnamed-tree': createScenario({ content: { ...TREE_CONTENT, dedication: undefined } }),
   exported: createScenario({ content: BENCH_CONTENT, stage: 'exported' }),
   sent: createScenario({ content: BENCH_CONTENT, stage: 'exported', laterChanges: SENT_CHANGES }),
   outdated: createScenario({

@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 // Paper's Babel plugin has no mapping for MD3DarkTheme; importing it bundles the whole library.
 import { DefaultTheme, ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { useColors, useIsDarkScheme } from '@/hooks/useColors';
+import { darkColors, lightColors } from '@/constants/colors';
+import { DarkSchemeContext } from '@/hooks/useColors';
 import { FeedbackContext } from '@/hooks/useFeedback';
 import { ServicesContext } from '@/hooks/useServices';
 import type { Services } from '@/services/types';
@@ -19,9 +20,10 @@ interface AppProvidersProps {
 
 export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
   const [feedbackStore] = useState(createFeedbackStore);
-  const { backdrop, primary, surface } = useColors();
+  const isDark = useColorScheme() === 'dark';
+  const { backdrop, primary, surface } = isDark ? darkColors : lightColors;
   const colors = { ...DefaultTheme.colors, backdrop, primary, surface };
-  const paperTheme = { ...DefaultTheme, dark: useIsDarkScheme(), colors };
+  const paperTheme = { ...DefaultTheme, dark: isDark, colors };
 
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -29,7 +31,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
         <KeyboardProvider>
           <ThemeProvider theme={paperTheme}>
             <ServicesContext value={services}>
-              <FeedbackContext value={feedbackStore}>{children}</FeedbackContext>
+              <FeedbackContext value={feedbackStore}>
+                <DarkSchemeContext value={isDark}>{children}</DarkSchemeContext>
+              </FeedbackContext>
             </ServicesContext>
           </ThemeProvider>
         </KeyboardProvider>

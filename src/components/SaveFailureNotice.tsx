@@ -14,7 +14,7 @@ export function SaveFailureNotice(): ReactNode {
   const failure = useAppState(selectSaveFailure);
   if (!failure) return null;
 
-  const message = `${WRITE_FAILURE_MESSAGES[failure]} Keep the app open and it will try again.`;
+  const message = `${WRITE_FAILURE_MESSAGES[failure]} Keep the app open to retry.`;
   return (
     <View style={styles.container}>
       <Notice tone="error" title="Not saved" message={message} />

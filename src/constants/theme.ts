@@ -33,6 +33,8 @@ export const TYPOGRAPHY = {
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
 export const MAX_FONT_SCALE = 2;
+/** For titles, which are already large, and for bars that never scroll out of the way. */
+export const LIMITED_FONT_SCALE = 1.4;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = { input: 8, card: 12, sheet: 20, pill: 26 } as const;

@@ -1,9 +1,13 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { darkColors, lightColors, type Colors } from '@/constants/colors';
 
+/** One subscription to the system's scheme serves every component. */
+export const DarkSchemeContext = createContext(false);
+
 export function useIsDarkScheme(): boolean {
-  return useColorScheme() === 'dark';
+  return useContext(DarkSchemeContext);
 }
 
 export function useColors(): Colors {

@@ -4,6 +4,7 @@ import { getBlockers, type EditTarget } from '@/domain/blockers';
 import { getEditRoute, type RootNavigation } from '@/navigation/routes';
 
 import { useAppStore } from './useAppStore';
+import { useFeedback } from './useFeedback';
 
 interface SectionNavigation {
   openSection: (target: EditTarget) => void;
@@ -14,6 +15,7 @@ interface SectionNavigation {
 export function useSectionNavigation(requestId: string): SectionNavigation {
   const navigation = useNavigation<RootNavigation>();
   const store = useAppStore();
+  const { hideSnackbar } = useFeedback();
 
   function openSection(target: EditTarget): void {
     navigation.navigate(...getEditRoute(requestId, target));
@@ -23,12 +25,13 @@ export function useSectionNavigation(requestId: string): SectionNavigation {
     const request = store.getState().requests[requestId];
     if (!request || !navigation.isFocused()) return;
 
+    hideSnackbar();
     const isExportOpen = navigation.getState().routes.some(({ name }) => name === 'Export');
     const blocker = getBlockers(request).find(({ section }) => section !== currentSection);
+    // popTo returns to a screen that is in the stack, and otherwise replaces the current screen.
     if (blocker && !isExportOpen) {
-      navigation.replace(...getEditRoute(requestId, { section: blocker.section }));
+      navigation.popTo(...getEditRoute(requestId, { section: blocker.section }));
     } else {
-      // popTo replaces the current screen when Export is not in the stack.
       navigation.popTo('Export', { requestId });
     }
   }

@@ -1,14 +1,18 @@
 import { test } from '@playwright/test';
 
 import { SCREEN_STATES } from './states';
-import { doubleTextSize } from './support/largeText';
+import { enableLargeText } from './support/largeText';
 
 const ANIMATION_WAIT_MS = 400;
 
-const PHONES = [
-  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 22 } },
-  { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
-];
+const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 22 } };
+const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
+
+async function emulatePhone(page, { viewport, insets }) {
+  await page.setViewportSize(viewport);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
 
 async function captureScreenshot(page, name) {
   await page.waitForTimeout(ANIMATION_WAIT_MS);
@@ -16,21 +20,23 @@ async function captureScreenshot(page, name) {
 }
 
 for (const [stateName, openState] of Object.entries(SCREEN_STATES)) {
-  for (const { viewport, insets } of PHONES) {
-    const name = `${stateName}-${viewport.width}`;
+  for (const phone of [LARGE_PHONE, SMALL_PHONE]) {
+    const name = `${stateName}-${phone.viewport.width}`;
 
-    test(name, async ({ page, context }) => {
-      await page.setViewportSize(viewport);
-      const session = await context.newCDPSession(page);
-      await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    test(name, async ({ page }) => {
+      await emulatePhone(page, phone);
       await openState(page);
-
-      for (const colorScheme of ['dark', 'light']) {
+      for (const colorScheme of ['light', 'dark']) {
         await page.emulateMedia({ colorScheme });
         await captureScreenshot(page, `${name}-${colorScheme}`);
       }
-      await doubleTextSize(page);
-      await captureScreenshot(page, `${name}-large-text`);
     });
   }
+
+  test(`${stateName}-large-text`, async ({ page }) => {
+    await emulatePhone(page, SMALL_PHONE);
+    await enableLargeText(page);
+    await openState(page);
+    await captureScreenshot(page, `${stateName}-large-text`);
+  });
 }

@@ -5,6 +5,7 @@ import Svg, { Ellipse, Path, Rect } from 'react-native-svg';
 import { RADIUS } from '@/constants/theme';
 import type { RequestType } from '@/domain/request';
 import { createStylesHook } from '@/hooks/useColors';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { BenchShape } from './BenchShape';
 import { TreeShape } from './TreeShape';
@@ -52,8 +53,11 @@ interface TypeIllustrationProps {
   isRound?: boolean;
 }
 
+/** Renders nothing when large text needs the space. */
 export function TypeIllustration({ type, size, isRound }: TypeIllustrationProps): ReactNode {
   const styles = useStyles();
+  if (useIsNarrow()) return null;
+
   const borderRadius = isRound ? size / 2 : RADIUS.card;
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size, borderRadius }]}>

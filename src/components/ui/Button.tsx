@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
-import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/theme';
+import { CONTROL_HEIGHT, LIMITED_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
 import { Icon, type IconName } from './Icon';
@@ -41,7 +41,12 @@ export function Button(props: ButtonProps): ReactNode {
     >
       {isBusy && <ActivityIndicator color={colors[text]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} size={20} color={text} />}
-      <Text variant="bodyStrong" color={text} style={styles.label}>
+      <Text
+        variant="bodyStrong"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        color={text}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -29,9 +29,9 @@ export function ConfirmationDialog(): ReactNode {
         <Text role="heading" variant="name">
           {title}
         </Text>
-        <Text color="textSecondary" style={styles.message}>
-          {message}
-        </Text>
+        <Text color="textSecondary">{message}</Text>
+      </ScrollView>
+      <View style={styles.buttons}>
         <ButtonRow>
           <Button
             variant="secondary"
@@ -44,7 +44,7 @@ export function ConfirmationDialog(): ReactNode {
             onPress={() => answerConfirmation(true)}
           />
         </ButtonRow>
-      </ScrollView>
+      </View>
     </Overlay>
   );
 }
@@ -52,6 +52,6 @@ export function ConfirmationDialog(): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   wrapper: { padding: SPACING.lg },
   surface: { borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
-  content: { gap: SPACING.sm, padding: 20 },
-  message: { marginBottom: SPACING.md },
+  content: { gap: SPACING.sm, padding: 20, paddingBottom: SPACING.md },
+  buttons: { padding: 20, paddingTop: SPACING.sm },
 }));

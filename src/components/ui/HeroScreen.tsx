@@ -43,7 +43,6 @@ export function HeroScreen(props: HeroScreenProps): ReactNode {
             role="heading"
             variant={title.length > MAX_HEADLINE_LENGTH ? 'name' : 'headline'}
             color="onHeader"
-            maxFontSizeMultiplier={1.4}
             numberOfLines={MAX_TITLE_LINE_COUNT}
           >
             {title}

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { ColorToken } from '@/constants/colors';
 import { useColors } from '@/hooks/useColors';
@@ -13,7 +13,11 @@ interface IconProps {
 }
 
 /** Decorative: the surrounding control or text carries the meaning. */
-export function Icon({ name, size = 22, color = 'primary' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'primary',
+}: IconProps): ReactNode {
   const colors = useColors();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

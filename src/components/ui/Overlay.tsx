@@ -20,7 +20,7 @@ interface OverlayProps {
 }
 
 /**
- * The base of dialogs and sheets; it is open while mounted. A portal passes props on one render
+ * The base of dialogs and sheets; it is open while mounted. The portal passes props on one render
  * late, so a text input inside must keep its value in a component that is also inside.
  */
 export function Overlay(props: OverlayProps): ReactNode {

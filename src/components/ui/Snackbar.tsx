@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
-import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/constants/theme';
+import { CONTROL_HEIGHT, LIMITED_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { joinPresent } from '@/domain/text';
 import { createStylesHook } from '@/hooks/useColors';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -33,7 +33,12 @@ export function Snackbar(): ReactNode {
   const { message, action } = snackbar;
   return (
     <FadeIn role="alert" style={styles.snackbar}>
-      <Text variant="secondary" color="onInverseSurface" style={styles.message}>
+      <Text
+        variant="secondary"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        color="onInverseSurface"
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && (

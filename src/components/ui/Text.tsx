@@ -2,8 +2,14 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
-import { MAX_FONT_SCALE, TYPOGRAPHY, type TextVariant } from '@/constants/theme';
-import { useColors } from '@/hooks/useColors';
+import {
+  FONTS,
+  LIMITED_FONT_SCALE,
+  MAX_FONT_SCALE,
+  TYPOGRAPHY,
+  type TextVariant,
+} from '@/constants/theme';
+import { createStylesHook } from '@/hooks/useColors';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -11,15 +17,20 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactNode {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
+  const isTitle = TYPOGRAPHY[variant].fontFamily === FONTS.serif;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isTitle ? LIMITED_FONT_SCALE : MAX_FONT_SCALE}
       aria-level={props.role === 'heading' ? 1 : undefined}
-      style={[styles[variant], { color: colors[color] }, style]}
+      style={[variantStyles[variant], colorStyles[color], style]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create(TYPOGRAPHY);
+const variantStyles = StyleSheet.create(TYPOGRAPHY);
+
+const useColorStyles = createStylesHook((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([token, color]) => [token, { color }])),
+);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
-import { SPACING } from '@/constants/theme';
+import { LIMITED_FONT_SCALE, SPACING } from '@/constants/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -23,7 +23,7 @@ export function TextButton(props: TextButtonProps): ReactNode {
       onPress={() => onPress()}
       style={styles.button}
     >
-      <Text variant="label" color={color}>
+      <Text variant="label" maxFontSizeMultiplier={LIMITED_FONT_SCALE} color={color}>
         {label}
       </Text>
     </Touchable>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
+import { LIMITED_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useColors';
 
 import { IconButton } from './IconButton';
@@ -29,7 +29,12 @@ export function TopBar({ title, trailing, isTinted }: TopBarProps): ReactNode {
         onPress={() => navigation.goBack()}
       />
       {!!title && (
-        <Text role="heading" variant="bodyStrong" maxFontSizeMultiplier={1.4} style={styles.title}>
+        <Text
+          role="heading"
+          variant="bodyStrong"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}

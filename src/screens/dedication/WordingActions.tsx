@@ -31,9 +31,10 @@ export function WordingActions({ form, previewRef, replaceLines }: WordingAction
   const store = useAppStore();
   const { imageCapture } = useServices();
   const { showSnackbar, requestConfirmation } = useFeedback();
-  const lines = useWatch({ control: form.control, name: 'plaqueLines' });
+  const watchOptions = { control: form.control, name: 'plaqueLines' } as const;
+  const hasWording = useWatch({ ...watchOptions, compute: (lines) => countPlaqueLines(lines) > 0 });
+  const isOverlong = useWatch({ ...watchOptions, compute: hasOverlongLine });
   const [areIdeasOpen, setAreIdeasOpen] = useState(false);
-  const hasWording = countPlaqueLines(lines) > 0;
 
   // The preview's own pixel size, because capture would stretch it to any other.
   const width = PixelRatio.getPixelSizeForLayoutSize(usePreviewLayout().width);
@@ -44,7 +45,7 @@ export function WordingActions({ form, previewRef, replaceLines }: WordingAction
   );
 
   function fitLines(): void {
-    const fittedLines = fitPlaqueLines(lines);
+    const fittedLines = fitPlaqueLines(form.getValues('plaqueLines'));
     const message = hasOverlongLine(fittedLines)
       ? 'Every word is kept, but they don’t all fit. Shorten the line marked in red.'
       : 'Rearranged to fit. Every word is kept.';
@@ -74,7 +75,7 @@ export function WordingActions({ form, previewRef, replaceLines }: WordingAction
 
   return (
     <ChipRow>
-      {hasOverlongLine(lines) && (
+      {isOverlong && (
         <Chip label="Fit to plaque" icon="contract-outline" isSelected onPress={fitLines} />
       )}
       <Chip label="Wording ideas" icon="bulb-outline" onPress={openIdeas} />

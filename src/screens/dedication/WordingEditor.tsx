@@ -13,15 +13,19 @@ import type { DedicationForm, DedicationFormProps } from './formProps';
 import { PlaqueLineInput } from './PlaqueLineInput';
 import { useWordingReplacement } from './useWordingReplacement';
 import { WordingActions } from './WordingActions';
-import { WordingFeedback } from './WordingFeedback';
+import { MissingWordingError, ProofreadingNotice, ReplacementNotice } from './WordingFeedback';
 
 const LINE_INDEXES = Array.from({ length: MAX_PLAQUE_LINE_COUNT }, (_, index) => index);
 
 function LineCount({ form }: { form: DedicationForm }): ReactNode {
-  const lines = useWatch({ control: form.control, name: 'plaqueLines' });
+  const lineCount = useWatch({
+    control: form.control,
+    name: 'plaqueLines',
+    compute: countPlaqueLines,
+  });
   return (
     <Text variant="secondary" color="textSecondary">
-      {`${countPlaqueLines(lines)} of ${MAX_PLAQUE_LINE_COUNT} lines`}
+      {`${lineCount} of ${MAX_PLAQUE_LINE_COUNT} lines`}
     </Text>
   );
 }
@@ -36,7 +40,7 @@ export function WordingEditor({
   targetField,
   previewRef,
 }: WordingEditorProps): ReactNode {
-  const replacement = useWordingReplacement(form);
+  const { lastReplacement, replaceLines, undoReplacement } = useWordingReplacement(form);
 
   function spreadText(lineIndex: number, text: string): void {
     const currentLines = form.getValues('plaqueLines');
@@ -49,7 +53,7 @@ export function WordingEditor({
       lines.length > MAX_PLAQUE_LINE_COUNT
         ? `That is more than ${MAX_PLAQUE_LINE_COUNT} lines, so the rest is on the last line.`
         : 'Each line went into its own box.';
-    replacement.replaceLines(toPlaqueFields(lines), message);
+    replaceLines(toPlaqueFields(lines), message);
   }
 
   return (
@@ -69,8 +73,12 @@ export function WordingEditor({
           onMultilineText={(text) => spreadText(lineIndex, text)}
         />
       ))}
-      <WordingFeedback form={form} type={type} replacement={replacement} />
-      <WordingActions form={form} previewRef={previewRef} replaceLines={replacement.replaceLines} />
+      {isDedicationRequired(type) && <MissingWordingError form={form} />}
+      {lastReplacement && (
+        <ReplacementNotice form={form} replacement={lastReplacement} onUndo={undoReplacement} />
+      )}
+      <ProofreadingNotice form={form} />
+      <WordingActions form={form} previewRef={previewRef} replaceLines={replaceLines} />
       <Notice message="The City may edit the wording." />
     </View>
   );

@@ -4,56 +4,47 @@ import { useFormState, useWatch } from 'react-hook-form';
 
 import { FieldError } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
-import { isDedicationRequired } from '@/domain/dedication';
 import { countPlaqueLines } from '@/domain/plaque';
 import { getProofreadingHints } from '@/domain/proofreading';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import type { DedicationFormProps } from './formProps';
-import type { WordingReplacement } from './useWordingReplacement';
+import type { DedicationForm } from './formProps';
+import type { Replacement } from './useWordingReplacement';
 
-interface WordingFeedbackProps extends DedicationFormProps {
-  replacement: WordingReplacement;
+export function MissingWordingError({ form: { control } }: { form: DedicationForm }): ReactNode {
+  const lineCount = useWatch({ control, name: 'plaqueLines', compute: countPlaqueLines });
+  const { isSubmitted } = useFormState({ control });
+  return lineCount === 0 && isSubmitted && <FieldError message="Write at least one line" />;
 }
 
-export function WordingFeedback({ form, type, replacement }: WordingFeedbackProps): ReactNode {
-  const { control } = form;
-  const [honoreeName, occasion, plaqueLines] = useWatch({
-    control,
-    name: ['honoreeName', 'occasion', 'plaqueLines'],
-  });
-  const { isSubmitted } = useFormState({ control });
-  const isMissing = isDedicationRequired(type) && countPlaqueLines(plaqueLines) === 0;
-  const hints = getProofreadingHints(
-    { honoreeName, occasion, plaqueLines },
-    new Date().getFullYear(),
-  );
+interface ReplacementNoticeProps {
+  form: DedicationForm;
+  replacement: Replacement;
+  onUndo: () => void;
+}
 
-  // Undo is withdrawn after a further edit, which it would otherwise discard.
-  const { lastReplacement, undoReplacement } = replacement;
-  const undoMessage = dequal(lastReplacement?.newLines, plaqueLines)
-    ? lastReplacement?.message
-    : null;
-  useAnnouncement(undoMessage);
-
+/** Withdrawn after a further edit, which Undo would otherwise discard. */
+export function ReplacementNotice({
+  form,
+  replacement,
+  onUndo,
+}: ReplacementNoticeProps): ReactNode {
+  const lines = useWatch({ control: form.control, name: 'plaqueLines' });
+  const message = dequal(replacement.newLines, lines) ? replacement.message : null;
+  useAnnouncement(message);
+  if (!message) return null;
   return (
-    <>
-      {isMissing && isSubmitted && <FieldError message="Write at least one line" />}
-      {!!undoMessage && (
-        <Notice
-          icon="swap-vertical"
-          message={undoMessage}
-          action={{ label: 'Undo', onPress: undoReplacement }}
-        />
-      )}
-      {hints.length > 0 && (
-        <Notice
-          tone="warning"
-          icon="glasses-outline"
-          title="Worth a second look"
-          message={hints.join(' ')}
-        />
-      )}
-    </>
+    <Notice icon="swap-vertical" message={message} action={{ label: 'Undo', onPress: onUndo }} />
+  );
+}
+
+export function ProofreadingNotice({ form }: { form: DedicationForm }): ReactNode {
+  const message = useWatch({
+    control: form.control,
+    compute: (dedication) => getProofreadingHints(dedication, new Date().getFullYear()).join(' '),
+  });
+  if (!message) return null;
+  return (
+    <Notice tone="warning" icon="glasses-outline" title="Worth a second look" message={message} />
   );
 }

@@ -11,7 +11,7 @@ import { getProgress } from '@/domain/progress';
 import { useRequest } from '@/hooks/useRequest';
 import { useSectionNavigation } from '@/hooks/useSectionNavigation';
 import type { ScreenProps } from '@/navigation/routes';
-import { SignatureThumbnail } from '@/screens/signature/SignatureThumbnail';
+import { SignatureThumbnail } from '@/components/SignatureThumbnail';
 
 import { AnswerCard } from './AnswerCard';
 import { ExportFooter } from './ExportFooter';

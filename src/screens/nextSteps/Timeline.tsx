@@ -6,6 +6,7 @@ import { Mark } from '@/components/ui/Mark';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { ANSWER_WAIT_WEEKS, RECEIPT_WAIT_WEEKS } from '@/constants/cityProgram';
+import { LIMITED_FONT_SCALE } from '@/constants/theme';
 import { formatLongDate, toCalendarDate } from '@/domain/dates';
 import type { CalendarDate } from '@/domain/request';
 import { joinPresent } from '@/domain/text';
@@ -30,7 +31,7 @@ export function Timeline({ submittedAt, onEditDate }: TimelineProps): ReactNode 
         subtitle={sentDetail}
         leading={<Mark state={submittedAt ? 'complete' : 'current'} />}
         trailing={
-          <Text variant="label" color="primary" maxFontSizeMultiplier={1.4}>
+          <Text variant="label" color="primary" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {actionLabel}
           </Text>
         }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { LIMITED_FONT_SCALE } from '@/constants/theme';
 import { formatRecentTime } from '@/domain/dates';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppState } from '@/hooks/useAppStore';
@@ -34,7 +35,7 @@ export function SaveIndicator({ requestId }: { requestId: string }): ReactNode {
       <Text
         variant="secondary"
         color="onHeaderSecondary"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         style={styles.label}
       >
         {description.label}

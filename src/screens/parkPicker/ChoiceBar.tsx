@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -22,7 +22,7 @@ interface ChoiceBarProps {
   onPressEmptySlot: () => void;
 }
 
-export function ChoiceBar(props: ChoiceBarProps): ReactNode {
+export const ChoiceBar = memo(function ChoiceBar(props: ChoiceBarProps): ReactNode {
   const { request, isCompact, onOpenPark, onPressEmptySlot } = props;
   const { parkChoices, type } = request;
   const { swapParks } = useParkChoiceActions(request.id);
@@ -71,6 +71,6 @@ export function ChoiceBar(props: ChoiceBarProps): ReactNode {
       <Animated.View style={[styles.slot, secondStyle]}>{renderSlot('second')}</Animated.View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ bar: { flexDirection: 'row' }, slot: { flex: 1 } });

@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
+import { LIMITED_FONT_SCALE } from '@/constants/theme';
 import { PARK_DATA } from '@/data/parks';
 import { formatDistance, getDistanceKm } from '@/domain/distance';
 import type { Park } from '@/domain/park';
@@ -35,7 +36,11 @@ export function NearbyParks({ firstPark, type, onOpenPark }: NearbyParksProps): 
               accessibilityLabel={`${park.name}, ${distance} from ${firstPark.name}`}
               trailing={
                 <>
-                  <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.4}>
+                  <Text
+                    variant="label"
+                    color="textSecondary"
+                    maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                  >
                     {distance}
                   </Text>
                   <Icon name="chevron-forward" size={18} color="outline" />

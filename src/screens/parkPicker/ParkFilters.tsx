@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -16,7 +16,11 @@ interface ParkFiltersProps {
   onOpenSheet: (sheet: FilterSheet) => void;
 }
 
-export function ParkFilters({ distanceSort, district, onOpenSheet }: ParkFiltersProps): ReactNode {
+export const ParkFilters = memo(function ParkFilters({
+  distanceSort,
+  district,
+  onOpenSheet,
+}: ParkFiltersProps): ReactNode {
   const { prefix, origin, failure, isOffline, setPrefix } = distanceSort;
   const districtLabel = district ?? ALL_DISTRICTS_LABEL;
   return (
@@ -50,7 +54,7 @@ export function ParkFilters({ distanceSort, district, onOpenSheet }: ParkFilters
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The chips stay on one line and scroll to the edges of the screen.

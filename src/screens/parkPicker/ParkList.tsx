@@ -26,6 +26,9 @@ type Item = string | { park: Park; section: ParkSection };
 // Scroll anchoring would follow a row through each new search result.
 const SCROLL_ANCHORING = { disabled: true };
 
+/** About one row. Each keystroke renders every row within this distance of the screen. */
+const DRAW_DISTANCE = 100;
+
 export interface ParkListRef {
   scrollToTop(): void;
 }
@@ -111,6 +114,7 @@ export function ParkList({ ref, ...props }: ParkListProps): ReactNode {
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={<View onLayout={handleHeaderLayout}>{header}</View>}
       ListEmptyComponent={emptyState}
       contentContainerStyle={{ paddingBottom: bottomInset + SPACING.lg }}

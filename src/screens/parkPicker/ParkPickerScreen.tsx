@@ -57,12 +57,12 @@ export function ParkPickerScreen({ navigation, route }: ScreenProps<'ParkPicker'
     setFirstIdAtLastKeystroke(firstPark?.id);
   }
 
-  function handleEmptySlotPress(): void {
+  const handleEmptySlotPress = useCallback(() => {
     if (!firstPark) return searchRef.current?.focus();
     Keyboard.dismiss();
     setFirstIdAtLastKeystroke(undefined);
     listRef.current?.scrollToTop();
-  }
+  }, [firstPark]);
 
   function clearFilters(): void {
     searchRef.current?.clear();

@@ -6,7 +6,7 @@ import { Divider } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { LIMITED_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { formatDistance, getDistanceKm } from '@/domain/distance';
 import type { Coordinates, Park } from '@/domain/park';
 import type { ChoiceRank } from '@/domain/parkChoices';
@@ -50,7 +50,11 @@ export const ParkRow = memo(function ParkRow(props: ParkRowProps): ReactNode {
           <View style={styles.status}>
             {rank && <Badge tone="primary" icon="checkmark" label={RANK_ORDINALS[rank]} />}
             {distance !== null && (
-              <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.4}>
+              <Text
+                variant="label"
+                color="textSecondary"
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              >
                 {distance}
               </Text>
             )}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { Coordinates } from '@/domain/park';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -51,12 +51,14 @@ export function useDistanceSort(): DistanceSort {
     };
   }, [lookup, isOffline, postalAreaLookup, updateSettings]);
 
-  const currentResult = result?.lookup === lookup && !isOffline ? result : null;
-  return {
-    prefix: lookup?.prefix ?? null,
-    origin: currentResult?.origin ?? null,
-    failure: lookup && isOffline ? 'UNAVAILABLE' : (currentResult?.failure ?? null),
-    isOffline,
-    setPrefix: (prefix) => setLookup(prefix ? { prefix } : null),
-  };
+  return useMemo(() => {
+    const currentResult = result?.lookup === lookup && !isOffline ? result : null;
+    return {
+      prefix: lookup?.prefix ?? null,
+      origin: currentResult?.origin ?? null,
+      failure: lookup && isOffline ? 'UNAVAILABLE' : (currentResult?.failure ?? null),
+      isOffline,
+      setPrefix: (prefix) => setLookup(prefix ? { prefix } : null),
+    };
+  }, [lookup, result, isOffline]);
 }

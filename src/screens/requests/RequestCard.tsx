@@ -17,6 +17,8 @@ import type { CommemorativeRequest } from '@/domain/request';
 import { joinPresent } from '@/domain/text';
 import type { RootNavigation } from '@/navigation/routes';
 
+const LONG_TITLE_LENGTH = 30;
+
 interface RequestCardProps {
   request: CommemorativeRequest;
   onDelete: () => void;
@@ -58,7 +60,11 @@ export function RequestCard({ request, onDelete }: RequestCardProps): ReactNode 
               </Text>
               <Badge {...STATUS_BADGES[status]} />
             </View>
-            <Text variant="name" numberOfLines={5}>
+            <Text
+              variant="name"
+              numberOfLines={5}
+              style={title.length > LONG_TITLE_LENGTH && styles.longTitle}
+            >
               {title}
             </Text>
             <View style={styles.parkRow}>
@@ -93,6 +99,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   caption: { flexGrow: 1, flexBasis: 88 },
+  longTitle: { fontSize: 17, lineHeight: 22 },
   parkRow: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 2 },
   parkName: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { HeaderGradient } from '@/components/ui/HeaderGradient';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { RootNavigation } from '@/navigation/routes';
 
 const TALL_SCREEN_HEIGHT = 760;
@@ -14,16 +15,23 @@ const TALL_SCREEN_HEIGHT = 760;
 /** When `isCompact`, the first card of the list overlaps the foot of the landscape. */
 export function RequestsHeader({ isCompact }: { isCompact?: boolean }): ReactNode {
   const navigation = useNavigation<RootNavigation>();
+  const isNarrow = useIsNarrow();
   const hasSpareHeight = useWindowDimensions().height >= TALL_SCREEN_HEIGHT && !isCompact;
   return (
     <View style={isCompact && styles.overlapped}>
       <HeaderGradient>
-        <View style={[styles.titleRow, hasSpareHeight && styles.spaciousTitleRow]}>
+        <View
+          style={[
+            styles.titleRow,
+            hasSpareHeight && styles.spaciousTitleRow,
+            isNarrow && styles.loneTitleRow,
+          ]}
+        >
           <View style={styles.titles}>
             <Text variant="overline" color="onHeaderSecondary">
               Heartwood
             </Text>
-            <Text role="heading" variant="display" color="onHeader" maxFontSizeMultiplier={1.4}>
+            <Text role="heading" variant="display" color="onHeader">
               Requests
             </Text>
           </View>
@@ -35,7 +43,7 @@ export function RequestsHeader({ isCompact }: { isCompact?: boolean }): ReactNod
             onPress={() => navigation.navigate('About')}
           />
         </View>
-        <Landscape />
+        {!isNarrow && <Landscape />}
       </HeaderGradient>
     </View>
   );
@@ -52,5 +60,6 @@ const styles = StyleSheet.create({
     marginBottom: -20,
   },
   spaciousTitleRow: { marginBottom: 88 },
+  loneTitleRow: { marginBottom: 32 },
   titles: { flex: 1 },
 });

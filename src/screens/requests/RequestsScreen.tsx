@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { INDEPENDENCE_STATEMENT } from '@/constants/cityProgram';
+import { LIMITED_FONT_SCALE } from '@/constants/theme';
 import { useAppState } from '@/hooks/useAppStore';
 import { createStylesHook } from '@/hooks/useColors';
 import type { ScreenProps } from '@/navigation/routes';
@@ -43,7 +44,7 @@ export function RequestsScreen({ navigation }: ScreenProps<'Requests'>): ReactNo
           <Text
             variant="footnote"
             color="textSecondary"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             style={styles.disclaimer}
           >
             {INDEPENDENCE_STATEMENT}

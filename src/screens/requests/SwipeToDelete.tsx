@@ -7,7 +7,7 @@ import ReanimatedSwipeable, {
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { LIMITED_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useColors';
 
 const ACTION_WIDTH = 88;
@@ -44,7 +44,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
             style={styles.action}
           >
             <Icon name="trash-outline" size={24} color="onDestructive" />
-            <Text variant="label" color="onDestructive" maxFontSizeMultiplier={1.4}>
+            <Text variant="label" color="onDestructive" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
               Delete
             </Text>
           </Touchable>

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { getCaptureSizes, getSignatureBounds } from '@/domain/signatureImage';
 import { useColors } from '@/hooks/useColors';
 
-import { CroppedSignature } from './CroppedSignature';
+import { CroppedSignature } from '@/components/CroppedSignature';
 import type { DrawingStore } from './drawingStore';
 
 interface CaptureViewProps {

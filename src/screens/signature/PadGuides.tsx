@@ -3,11 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/theme';
+import { LIMITED_FONT_SCALE, SPACING } from '@/constants/theme';
 import { createStylesHook } from '@/hooks/useColors';
-
-/** The pad does not grow with the text size, so its labels grow only as far as they fit. */
-const MAX_LABEL_SCALE = 1.4;
 
 interface PadGuidesProps {
   applicantName: string;
@@ -23,7 +20,7 @@ export function PadGuides({ applicantName, isHintVisible }: PadGuidesProps): Rea
         {isHintVisible && (
           <>
             <Icon name="pencil-outline" size={18} color="signatureLabel" />
-            <Text color="signatureLabel" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+            <Text color="signatureLabel" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
               Sign here
             </Text>
           </>
@@ -34,7 +31,7 @@ export function PadGuides({ applicantName, isHintVisible }: PadGuidesProps): Rea
           variant="secondary"
           color="signatureLabel"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         >
           {applicantName}
         </Text>

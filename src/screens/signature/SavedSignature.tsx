@@ -14,7 +14,7 @@ import { useSectionNavigation } from '@/hooks/useSectionNavigation';
 
 import { DateSignedRow } from './DateSignedRow';
 import { LATER_EDITS_NOTE } from './messages';
-import { SignatureThumbnail } from './SignatureThumbnail';
+import { SignatureThumbnail } from '@/components/SignatureThumbnail';
 
 interface SavedSignatureProps {
   request: CommemorativeRequest;

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { fitSize, orientSize, PAD_SIZE } from '@/domain/signaturePad';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -31,6 +32,9 @@ export function SidewaysLayout(props: PadLayoutProps): ReactNode {
       <View>
         {props.renderPad(padSize)}
         <SidewaysView parentSize={padSize} style={styles.notice}>
+          <Text role="heading" variant="label" color="signatureLabel" style={styles.heading}>
+            Signature
+          </Text>
           {props.notice}
         </SidewaysView>
       </View>
@@ -73,7 +77,8 @@ const useStyles = createStylesHook((colors) => ({
     gap: MARGIN,
     backgroundColor: colors.background,
   },
-  notice: { padding: SPACING.sm },
+  notice: { gap: SPACING.xs, padding: SPACING.sm },
+  heading: { marginTop: SPACING.xs, marginStart: SPACING.lg },
   // Reversed, so that the first button is at the top when the phone is sideways.
   buttons: { flexDirection: 'row-reverse', justifyContent: 'space-between', gap: SPACING.sm },
 }));

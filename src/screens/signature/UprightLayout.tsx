@@ -15,6 +15,7 @@ import { fitSize, PAD_SIZE } from '@/domain/signaturePad';
 
 import { DateSignedRow } from './DateSignedRow';
 import { getIntroduction } from './messages';
+import { MissingHonoreeNotice } from './MissingHonoreeNotice';
 import type { PadLayoutProps } from './padLayout';
 
 /** Below this window height, divided by the text scale, the introduction follows the pad. */
@@ -84,6 +85,7 @@ export function UprightLayout(
         contentContainerStyle={[styles.scrollContent, styles.belowContent]}
       >
         {notice}
+        <MissingHonoreeNotice request={request} />
         {isCompact && <Introduction request={request} />}
         <Card>
           <DateSignedRow date={toCalendarDate(new Date())} />

@@ -20,6 +20,7 @@ async function saveOneStroke(page) {
 export const SIGNATURE_STATES = {
   'signature-empty': (page) => openPad(page),
   'signature-unfinished-request': (page) => openPad(page, 'sample=blank'),
+  'signature-unnamed-tree': (page) => openPad(page, 'sample=unnamed-tree'),
   'signature-stale': (page) => openPad(page, 'sample=outdated'),
   'signature-saved': (page) => openSavedSignature(page, 'sample=signed'),
   'signature-saved-long-names': (page) => openSavedSignature(page, 'sample=long-names'),

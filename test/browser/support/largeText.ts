@@ -1,16 +1,36 @@
-/** Doubles all text except icons, as a phone's largest text setting does. */
-export async function doubleTextSize(page) {
-  await page.evaluate(() => {
-    const elements = [...document.querySelectorAll('[dir="auto"], input, textarea')];
-    const sizes = elements.map((element) => {
-      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontFamily, fontSize, lineHeight };
-    });
-    for (const { element, fontFamily, fontSize, lineHeight } of sizes) {
-      // Text in an image, such as the plaque preview, does not follow the text setting.
-      if (fontFamily.includes('ionicons') || element.closest('[role="img"]')) continue;
-      element.style.fontSize = `calc(2 * ${fontSize})`;
-      element.style.lineHeight = `calc(2 * ${lineHeight})`;
+const TEXT_SCALE = 2;
+
+/** Runs in the page. Scales each text as a phone does, up to the limit that its props set. */
+function scaleText(textScale) {
+  function findScaleLimit(element) {
+    // react-native-web drops these props before the DOM, so they are read from React's tree.
+    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+    for (; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
     }
-  });
+    return textScale;
+  }
+
+  const scaledElements = new WeakSet();
+  new MutationObserver(() => {
+    for (const element of document.querySelectorAll('[dir="auto"]')) {
+      if (scaledElements.has(element)) continue;
+      scaledElements.add(element);
+      const scale = Math.min(textScale, findScaleLimit(element));
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.style.fontSize = `calc(${scale} * ${fontSize})`;
+      element.style.lineHeight = `calc(${scale} * ${lineHeight})`;
+    }
+  }).observe(document, { subtree: true, childList: true });
+
+  const url = new URL(location.href);
+  url.searchParams.set('fontScale', textScale);
+  history.replaceState(null, '', url);
+}
+
+/** Imitates a phone's 200% text setting on every later navigation of `page`. */
+export async function enableLargeText(page) {
+  await page.addInitScript(scaleText, TEXT_SCALE);
 }
