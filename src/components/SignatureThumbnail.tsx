@@ -45,7 +45,7 @@ export function SignatureThumbnail(props: SignatureThumbnailProps): ReactNode {
   }
   return (
     <View style={styles.card}>
-      <View style={styles.ink}>
+      <View style={styles.imageFrame}>
         {image === 'loading' ? (
           <ActivityIndicator aria-label="Loading your signature" color={colors.signatureGuide} />
         ) : (
@@ -77,7 +77,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.signatureBackground,
     boxShadow: `0 2px 8px ${colors.shadow}`,
   },
-  ink: { height: 120, alignItems: 'center', justifyContent: 'center' },
+  imageFrame: { height: 120, alignItems: 'center', justifyContent: 'center' },
   image: { width: '100%', height: '100%' },
   name: {
     paddingTop: SPACING.md,

@@ -12,7 +12,7 @@ export type Stroke = StrokePoint[];
 
 /** The pen's width at rest, in logical units. */
 export const MAX_PEN_WIDTH = 6.4;
-/** Larger than the pen, as a pen pressed on one spot leaves more ink. */
+/** Larger than the pen, so that a tap is clearly visible. */
 const DOT_RADIUS = 3.8;
 const DOT_VERTEX_COUNT = 12;
 

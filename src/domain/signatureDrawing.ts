@@ -88,7 +88,7 @@ export function addPoint(drawing: Drawing, point: StrokePoint): Drawing {
   return getDistance(lastPoint, point) < MIN_POINT_DISTANCE ? drawing : appendPoint(drawing, point);
 }
 
-/** Keeps the segments' outlines, so lifting the finger recomputes nothing and moves no ink. */
+/** Keeps the segments' outlines, so lifting the finger recomputes nothing and changes no outline. */
 export function finishStroke(drawing: Drawing): Drawing {
   const { strokes, liveStroke, undoStack } = drawing;
   if (!liveStroke) return drawing;

@@ -6,11 +6,16 @@ import { createSignatureSvg, getCaptureSizes, getSignatureBounds } from './signa
 test.each([
   ['a cursive signature', SAMPLE_STROKES],
   ['a dot', [createLine({ length: 0 })]],
-])('the crop of %s leaves a narrow margin on every side of the ink', (_, strokes) => {
+])('the crop of %s leaves a narrow margin on every side of the strokes', (_, strokes) => {
   const { x, y, width, height } = getSignatureBounds(strokes);
-  const ink = measureExtent(strokes.flatMap((stroke) => parseOutline(createStrokePath(stroke))));
+  const extent = measureExtent(strokes.flatMap((stroke) => parseOutline(createStrokePath(stroke))));
 
-  const margins = [ink.left - x, ink.top - y, x + width - ink.right, y + height - ink.bottom];
+  const margins = [
+    extent.left - x,
+    extent.top - y,
+    x + width - extent.right,
+    y + height - extent.bottom,
+  ];
 
   expect(Math.min(...margins)).toBeGreaterThan(2);
   expect(Math.max(...margins)).toBeLessThan(10);

@@ -25,7 +25,7 @@ async function savePng(page, strokes) {
   return analyzePng(pngs[0]);
 }
 
-/** Returns the box on the page around the ink of the pad's first stroke. */
+/** Returns the box on the page around the pad's first stroke. */
 function measureFirstStroke(page) {
   return getPad(page).locator('path').first().boundingBox();
 }
@@ -34,7 +34,7 @@ test.use({ colorScheme: 'dark' });
 
 test.beforeEach(({ page }) => openSection(page, 'sample=unsigned&persist', 'Signature'));
 
-test('the PNG is dark ink on opaque white in dark mode', async ({ page }) => {
+test('the PNG is dark on opaque white in dark mode', async ({ page }) => {
   const { colors } = await savePng(page);
 
   expect(colors.slice(0, 2).map(({ color }) => color)).toEqual(['#FFFFFFFF', '#14213DFF']);
@@ -42,9 +42,17 @@ test('the PNG is dark ink on opaque white in dark mode', async ({ page }) => {
 });
 
 test('the PNG is cropped to the strokes', async ({ page }) => {
-  const { width, height, ink } = await savePng(page, SHORT_STROKES.with(0, [{ x: 150, y: 120 }]));
+  const { width, height, strokeBounds } = await savePng(
+    page,
+    SHORT_STROKES.with(0, [{ x: 150, y: 120 }]),
+  );
 
-  const margins = [ink.left, ink.top, width - ink.right, height - ink.bottom];
+  const margins = [
+    strokeBounds.left,
+    strokeBounds.top,
+    width - strokeBounds.right,
+    height - strokeBounds.bottom,
+  ];
   expect(Math.min(...margins)).toBeGreaterThan(0);
   expect(Math.max(...margins)).toBeLessThan(0.07 * height);
 });
@@ -74,8 +82,8 @@ test.describe('on a 320 × 568 screen', () => {
     const { width, height, colors } = await savePng(page, [line, [{ x: 50, y: 99 }]]);
 
     // A sharp horizontal line has one blended pixel above and one below in each column.
-    const [background, ink] = colors;
-    const blendedCount = width * height - background.count - ink.count;
+    const [background, stroke] = colors;
+    const blendedCount = width * height - background.count - stroke.count;
     expect(width).toBeGreaterThan(1000);
     expect(blendedCount / width).toBeLessThan(2.3);
   });

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { CityPageRow } from '@/components/CityPageRow';
 import { TypeIllustration } from '@/components/illustrations/TypeIllustration';
 import { RowGroup } from '@/components/ui/Card';
 import { HeroScreen } from '@/components/ui/HeroScreen';
 import { Row } from '@/components/ui/Row';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import {
-  CITY_PROGRAM_URL,
   FINAL_SAY_STATEMENT,
   INDEPENDENCE_STATEMENT,
   PARK_ROOM_STATEMENT,
@@ -36,12 +36,7 @@ export function AboutScreen(): ReactNode {
           title="The City has the final say"
           subtitle={FINAL_SAY_STATEMENT}
         />
-        <Row
-          icon="open-outline"
-          title="The City’s page"
-          subtitle="Current form, fees and full parks"
-          onPress={() => openLink(CITY_PROGRAM_URL)}
-        />
+        <CityPageRow />
       </RowGroup>
 
       <SectionHeading>Your privacy</SectionHeading>
@@ -61,12 +56,14 @@ export function AboutScreen(): ReactNode {
       <SectionHeading>Where the parks come from</SectionHeading>
       <RowGroup>
         <Row
+          role="link"
           icon="map-outline"
           title={`City park data of ${formatLongDate(PARK_DATA.sourceDate)}`}
           subtitle={`Contains information licensed under the Open Government Licence – Toronto. Data version ${PARK_DATA.version}.`}
           onPress={() => openLink(CITY_LICENCE_URL)}
         />
         <Row
+          role="link"
           icon="navigate-outline"
           title="Distances"
           subtitle="Postal area centres from GeoNames (geonames.org), CC BY 4.0; Toronto rows only."

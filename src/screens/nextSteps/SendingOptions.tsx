@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { CityPageRow } from '@/components/CityPageRow';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { CITY_PROGRAM_URL } from '@/constants/cityProgram';
-import { useOpenLink } from '@/hooks/useOpenLink';
 import type { RootNavigation } from '@/navigation/routes';
 
 interface SendingOptionsProps {
@@ -14,16 +13,9 @@ interface SendingOptionsProps {
 
 export function SendingOptions({ requestId, onEmail }: SendingOptionsProps): ReactNode {
   const navigation = useNavigation<RootNavigation>();
-  const openLink = useOpenLink();
   return (
     <RowGroup>
-      <Row
-        role="link"
-        icon="open-outline"
-        title="Check the City’s page"
-        subtitle="Current form, fees and full parks"
-        onPress={() => openLink(CITY_PROGRAM_URL)}
-      />
+      <CityPageRow title="Check the City’s page" />
       <Row
         icon="mail-outline"
         title="E-mail your request"

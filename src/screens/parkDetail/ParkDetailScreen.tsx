@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { CityPageRow } from '@/components/CityPageRow';
 import { Badge } from '@/components/ui/Badge';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
@@ -21,7 +22,7 @@ import { useInitialRequest } from '@/hooks/useRequest';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { Amenities } from './Amenities';
-import { CityProgramLink, ParkFacts } from './ParkFacts';
+import { ParkFacts } from './ParkFacts';
 import { PreferredLocationField } from './PreferredLocationField';
 
 export function ParkDetailScreen({ navigation, route }: ScreenProps<'ParkDetail'>): ReactNode {
@@ -108,7 +109,9 @@ export function ParkDetailScreen({ navigation, route }: ScreenProps<'ParkDetail'
           onChange={(text) => actions.editPreferredLocation(parkId, text)}
         />
       )}
-      <CityProgramLink />
+      <RowGroup>
+        <CityPageRow />
+      </RowGroup>
     </HeroScreen>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { CITY_PROGRAM_URL, PARK_ROOM_STATEMENT } from '@/constants/cityProgram';
+import { PARK_ROOM_STATEMENT } from '@/constants/cityProgram';
 import { getParkPageUrl, type Park } from '@/domain/park';
 import { formatEligibleTypes } from '@/domain/parkMessages';
 import { joinPresent } from '@/domain/text';
@@ -28,21 +28,6 @@ export function ParkFacts({ park }: { park: Park }): ReactNode {
         icon="open-outline"
         title="See this park on toronto.ca"
         onPress={() => openLink(getParkPageUrl(park))}
-      />
-    </RowGroup>
-  );
-}
-
-export function CityProgramLink(): ReactNode {
-  const openLink = useOpenLink();
-  return (
-    <RowGroup>
-      <Row
-        role="link"
-        icon="open-outline"
-        title="The City’s program page"
-        subtitle="Current rules and fees"
-        onPress={() => openLink(CITY_PROGRAM_URL)}
       />
     </RowGroup>
   );

@@ -14,7 +14,7 @@ interface CaptureViewProps {
 }
 
 /**
- * The view that becomes the PNG: only the ink, cropped, on white. Mount it behind opaque content.
+ * The view that becomes the PNG: only the strokes, cropped, on white. Mount it behind opaque content.
  * Capture stretches the pixels that a view has, so this one has exactly the PNG's. It follows each
  * finished stroke, because a view mounted on Save might not be drawn when the capture runs.
  */

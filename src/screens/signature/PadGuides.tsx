@@ -11,7 +11,7 @@ interface PadGuidesProps {
   isHintVisible: boolean;
 }
 
-/** The baseline and its labels, drawn under the ink. */
+/** The baseline and its labels, drawn under the strokes. */
 export function PadGuides({ applicantName, isHintVisible }: PadGuidesProps): ReactNode {
   const styles = useStyles();
   return (

@@ -29,7 +29,7 @@ export function SignatureEditor({ request, onSaved }: SignatureEditorProps): Rea
   const [drawingStore] = useState(createDrawingStore);
   const [isSideways, setIsSideways] = useState(false);
   const captureRef = useRef<View>(null);
-  const hasInk = useStore(drawingStore, ({ pointCount }) => pointCount > 0);
+  const hasStrokes = useStore(drawingStore, ({ pointCount }) => pointCount > 0);
   const canUndo = useStore(drawingStore, ({ undoStack }) => undoStack.length > 0);
   const isFull = useStore(drawingStore, isDrawingFull);
   const { saveDrawing, isSaving, failure, attemptCount } = useSignatureSave({
@@ -49,7 +49,7 @@ export function SignatureEditor({ request, onSaved }: SignatureEditorProps): Rea
     [drawingStore],
   );
 
-  usePreventRemove(hasInk || isSideways, async ({ data }) => {
+  usePreventRemove(hasStrokes || isSideways, async ({ data }) => {
     if (isSaving) return;
     if (isSideways) setIsSideways(false);
     else if (await requestConfirmation(DISCARD_CONFIRMATION)) navigation.dispatch(data.action);
@@ -69,7 +69,7 @@ export function SignatureEditor({ request, onSaved }: SignatureEditorProps): Rea
     // The key has a screen reader repeat the message after each refused Save.
     notice: message && <Notice key={attemptCount} {...message} />,
     canUndo: canUndo && !isSaving,
-    canClear: hasInk && !isSaving,
+    canClear: hasStrokes && !isSaving,
     isSaving,
     onUndo: () => drawingStore.setState(undoLastAction),
     onClear: () => drawingStore.setState(clearDrawing),

@@ -10,7 +10,7 @@ import { createStylesHook } from '@/hooks/useColors';
 
 import { createPadGesture } from './createPadGesture';
 import type { DrawingStore } from './drawingStore';
-import { InkLayers } from './InkLayers';
+import { StrokeLayers } from './StrokeLayers';
 import { describePad, PAD_HINT } from './messages';
 import { PadGuides } from './PadGuides';
 import { SidewaysView } from './SidewaysView';
@@ -54,7 +54,7 @@ export function SignaturePad(props: SignaturePadProps): ReactNode {
           ) : (
             guides
           )}
-          <InkLayers drawingStore={drawingStore} orientation={orientation} />
+          <StrokeLayers drawingStore={drawingStore} orientation={orientation} />
           <View style={styles.border} />
         </View>
       </View>
@@ -70,7 +70,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.signatureBackground,
   },
   content: { flex: 1, pointerEvents: 'none' },
-  // A border on the pad itself would offset the ink from the finger.
+  // A border on the pad itself would offset the strokes from the finger.
   border: {
     ...StyleSheet.absoluteFill,
     borderRadius: RADIUS.card,

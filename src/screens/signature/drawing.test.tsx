@@ -17,7 +17,7 @@ const INITIAL_WINDOW = Dimensions.get('window');
 
 let services;
 
-function getInk() {
+function getStrokePaths() {
   return within(getPad()).UNSAFE_queryAllByType(Path);
 }
 
@@ -42,10 +42,10 @@ test('every point of a stroke is kept, from the first touch', async () => {
   expect(await savePositions()).toEqual(SHORT_STROKES);
 });
 
-test('ink appears as soon as the finger touches', () => {
+test('a stroke appears as soon as the finger touches', () => {
   pressPad({ x: 100, y: 100 });
 
-  expect(getInk()).toHaveLength(1);
+  expect(getStrokePaths()).toHaveLength(1);
 });
 
 test('a tap draws a dot', async () => {
@@ -126,13 +126,13 @@ test('opening the larger pad during a stroke keeps the stroke so far', async () 
 
 test('drawing a long stroke does not re-render a finished one', async () => {
   await drawSignature([FIRST_STROKE]);
-  const propsBefore = getInk()[0].props;
+  const propsBefore = getStrokePaths()[0].props;
 
   const finger = pressPad({ x: 10, y: 10 });
   createLoops(70).forEach((point) => finger.moveTo(point));
   finger.lift();
 
-  expect(getInk()[0].props).toBe(propsBefore);
+  expect(getStrokePaths()[0].props).toBe(propsBefore);
 });
 
 test('Undo removes the last stroke', async () => {
@@ -143,12 +143,12 @@ test('Undo removes the last stroke', async () => {
   expect(await savePositions()).toEqual(SHORT_STROKES);
 });
 
-test('Clear removes all the ink', async () => {
+test('Clear removes every stroke', async () => {
   await drawSignature(SHORT_STROKES);
 
   await pressButton('Clear');
 
-  expect(getInk()).toHaveLength(0);
+  expect(getStrokePaths()).toHaveLength(0);
 });
 
 test('Undo restores what Clear removed', async () => {

@@ -7,7 +7,7 @@ import { FAKE_PNG_BASE64 } from '../../fakes/services';
 // - `versions`: the last content shown as saved, followed by every later edit;
 // - `strokes` and `pdfPath`: the results of the last signing and export that resolved.
 
-export function createModelEntry(content) {
+function createModelEntry(content) {
   return { versions: [{ ...content, manualItems: {} }], strokes: null, pdfPath: null };
 }
 

@@ -12,7 +12,7 @@ import type { DrawingStore } from './drawingStore';
 /** The inverse of `toPadPosition` for a sideways pad. */
 const SIDEWAYS_TRANSFORM = `matrix(0 1 -1 0 ${PAD_SIZE.height} 0)`;
 
-interface InkProps {
+interface StrokeLayerProps {
   drawingStore: DrawingStore;
   orientation: PadOrientation;
 }
@@ -21,7 +21,7 @@ const MemoizedPath = memo(function MemoizedPath({ path }: { path: string }): Rea
   return <Path d={path} />;
 });
 
-function InkLayer(props: { orientation: PadOrientation; paths: string[] }): ReactNode {
+function StrokeLayer(props: { orientation: PadOrientation; paths: string[] }): ReactNode {
   const { orientation, paths } = props;
   const viewBox = formatViewBox({ x: 0, y: 0, ...orientSize(PAD_SIZE, orientation) });
   const transform = orientation === 'sideways' ? SIDEWAYS_TRANSFORM : undefined;
@@ -38,24 +38,24 @@ function InkLayer(props: { orientation: PadOrientation; paths: string[] }): Reac
   );
 }
 
-function FinishedInk({ drawingStore, orientation }: InkProps): ReactNode {
+function FinishedStrokes({ drawingStore, orientation }: StrokeLayerProps): ReactNode {
   const strokes = useStore(drawingStore, (drawing) => drawing.strokes);
   const earlierPaths = useStore(drawingStore, (drawing) => drawing.liveStroke?.earlierPaths);
   const paths = [...strokes.map(({ path }) => path), ...(earlierPaths ?? [])];
-  return <InkLayer orientation={orientation} paths={paths} />;
+  return <StrokeLayer orientation={orientation} paths={paths} />;
 }
 
-function LiveInk({ drawingStore, orientation }: InkProps): ReactNode {
+function LiveSegment({ drawingStore, orientation }: StrokeLayerProps): ReactNode {
   const path = useStore(drawingStore, (drawing) => drawing.liveStroke?.segment.path);
-  return <InkLayer orientation={orientation} paths={path ? [path] : []} />;
+  return <StrokeLayer orientation={orientation} paths={path ? [path] : []} />;
 }
 
 /** The live segment has its own Svg, because the phone repaints a whole Svg on any change in it. */
-export function InkLayers(props: InkProps): ReactNode {
+export function StrokeLayers(props: StrokeLayerProps): ReactNode {
   return (
     <>
-      <FinishedInk {...props} />
-      <LiveInk {...props} />
+      <FinishedStrokes {...props} />
+      <LiveSegment {...props} />
     </>
   );
 }
