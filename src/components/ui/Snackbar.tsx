@@ -45,6 +45,7 @@ export function Snackbar(): ReactNode {
         <TextButton
           label={action.label}
           color="inversePrimary"
+          maxFontScale={LIMITED_FONT_SCALE}
           onPress={() => {
             hideSnackbar();
             action.onPress();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
-import { LIMITED_FONT_SCALE, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,6 +13,7 @@ interface TextButtonProps {
   /** Defaults to `label`. */
   accessibilityLabel?: string;
   color?: ColorToken;
+  maxFontScale?: number;
 }
 
 export function TextButton(props: TextButtonProps): ReactNode {
@@ -23,7 +24,11 @@ export function TextButton(props: TextButtonProps): ReactNode {
       onPress={() => onPress()}
       style={styles.button}
     >
-      <Text variant="label" maxFontSizeMultiplier={LIMITED_FONT_SCALE} color={color}>
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={props.maxFontScale ?? MAX_FONT_SCALE}
+        color={color}
+      >
         {label}
       </Text>
     </Touchable>
