@@ -3,6 +3,8 @@ import { graphemeSegments } from 'unicode-segmenter/grapheme';
 export const MAX_FIELD_LENGTH = 100;
 export const MAX_EMAIL_LENGTH = 254;
 export const MAX_NOTES_LENGTH = 500;
+/** In UTF-16 units. No input accepts more, because laying out such text would freeze a screen. */
+export const MAX_INPUT_LENGTH = 5000;
 
 const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 

@@ -64,7 +64,16 @@ test('invalid input is autosaved as typed', async () => {
   expect((await readSavedRequest(services)).applicant.phone).toBe('416 55');
 });
 
-test('an oversized paste is kept and its limit is named', async () => {
+test('a paste of a million characters is refused and the earlier text stays', async () => {
+  await openSection('Applicant', createSeed());
+
+  await typeText('Street', 'x'.repeat(1e6));
+
+  expect(screen.getByText(/too long to add/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Street')).toHaveDisplayValue(SAMPLE_APPLICANT.street);
+});
+
+test('an overlong paste is kept and its limit is named', async () => {
   await openSection('Applicant', BLANK_SEED);
 
   await typeText('Street', 'x'.repeat(5000));
