@@ -42,11 +42,13 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
   );
   const openPreview = (): void => navigation.navigate('Preview', { requestId });
 
-  // The notices are at the top, and the user may have scrolled through the answers.
+  // The notices and tasks are at the top, and the user may have scrolled through the answers.
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const taskCount = tasks.length;
   useEffect(() => {
-    if (failureMessage || isPdfMissing) scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [failureMessage, isPdfMissing]);
+    if (failureMessage || isPdfMissing || taskCount > 0)
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [failureMessage, isPdfMissing, taskCount]);
 
   return (
     <ScrollScreen
@@ -71,7 +73,7 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
         />
       )}
       <SectionHeading variant="title">
-        {status === 'draft' ? describeTaskCount(tasks.length) : INTRODUCTIONS[status].heading}
+        {status === 'draft' ? describeTaskCount(taskCount) : INTRODUCTIONS[status].heading}
       </SectionHeading>
       {status === 'draft' ? (
         <TaskList tasks={tasks} onOpen={openSection} />

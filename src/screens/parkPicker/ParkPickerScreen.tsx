@@ -11,6 +11,7 @@ import { PARK_ROOM_STATEMENT } from '@/constants/cityProgram';
 import { SPACING } from '@/constants/theme';
 import { findPark } from '@/data/parks';
 import { describeType } from '@/domain/parkMessages';
+import { useFeedback } from '@/hooks/useFeedback';
 import { useRequest } from '@/hooks/useRequest';
 import { useSectionNavigation } from '@/hooks/useSectionNavigation';
 import type { ScreenProps } from '@/navigation/routes';
@@ -34,6 +35,7 @@ export function ParkPickerScreen({ navigation, route }: ScreenProps<'ParkPicker'
   const request = useRequest(requestId);
   const { type, parkChoices } = request;
   const { continueFromSection } = useSectionNavigation(requestId);
+  const { showSnackbar } = useFeedback();
 
   const [query, setQuery] = useState('');
   const [district, setDistrict] = useState<string | null>(null);
@@ -64,6 +66,11 @@ export function ParkPickerScreen({ navigation, route }: ScreenProps<'ParkPicker'
     listRef.current?.scrollToTop();
   }, [firstPark]);
 
+  function handleContinue(): void {
+    if (parkChoices.first) continueFromSection('parks');
+    else showSnackbar({ message: 'Pick a park first, or go back to finish later' });
+  }
+
   function clearFilters(): void {
     searchRef.current?.clear();
     setDistrict(null);
@@ -93,11 +100,7 @@ export function ParkPickerScreen({ navigation, route }: ScreenProps<'ParkPicker'
   return (
     <Screen
       header={<TopBar title="Parks" />}
-      footer={
-        !isCompact && (
-          <Button label="Save and continue" onPress={() => continueFromSection('parks')} />
-        )
-      }
+      footer={!isCompact && <Button label="Save and continue" onPress={handleContinue} />}
     >
       <View style={styles.controls}>
         <ChoiceBar
