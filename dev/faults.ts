@@ -57,6 +57,15 @@ export const FAULTS: Record<string, Fault> = {
     imageCapture: { capturePng: rejectWith(new Error('Injected capture failure')) },
   }),
   'database-failure': () => ({ openDatabase: rejectWith(new Error('Injected open failure')) }),
+  'storage-full-at-launch': () => ({ openDatabase: rejectWith(new StorageFullError()) }),
+  // The park picker subscribes on mount, so opening it reaches the error boundary.
+  'render-error': () => ({
+    connectivity: {
+      subscribe() {
+        throw new Error('Injected render error');
+      },
+    },
+  }),
   'newer-database': (services) =>
     overrideConnection(services, { getAllAsync: async <Row>() => [{ user_version: 99 } as Row] }),
 };

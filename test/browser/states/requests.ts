@@ -36,6 +36,8 @@ export const REQUESTS_STATES = {
     await swipeCard(page, getFirstCard(page));
   },
   'launch-failure': (page) => openList(page, 'fault=database-failure'),
+  'launch-storage-full': (page) => openList(page, 'fault=storage-full-at-launch'),
+  'render-error': (page) => openSection(page, 'sample=blank&fault=render-error', 'Parks'),
   'launch-newer-database': (page) => openList(page, 'sample=empty&fault=newer-database'),
   async 'new-request'(page) {
     await openList(page, 'sample=empty');
