@@ -1,9 +1,9 @@
-import { REQUEST_TYPE_LABELS } from './labels';
+import { getTypeNoun } from './labels';
 import type { CommemorativeRequest, RequestType } from './request';
 import { joinPresent, normalizeText } from './text';
 
 export function getDocumentHeading(type: RequestType): string {
-  return `Commemorative ${REQUEST_TYPE_LABELS[type].toLowerCase()} request`;
+  return `Commemorative ${getTypeNoun(type)} request`;
 }
 
 /** One line, for the PDF's title and an e-mail's subject. It omits the label, which is private. */

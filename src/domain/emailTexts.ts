@@ -1,7 +1,7 @@
 import { getApplicantName, normalizeApplicant } from './applicant';
 import { formatLongDate } from './dates';
 import { getDocumentTitle } from './documentTitle';
-import { REQUEST_TYPE_LABELS } from './labels';
+import { getTypeNoun } from './labels';
 import type { CalendarDate, CommemorativeRequest } from './request';
 import { joinPresent, normalizeText } from './text';
 
@@ -13,7 +13,7 @@ export interface EmailText {
 
 /** Returns a phrase such as `a commemorative bench in Withrow Park, for Margaret Reyes`. */
 function describeTribute({ type, parkChoices, dedication }: CommemorativeRequest): string {
-  const item = `a commemorative ${REQUEST_TYPE_LABELS[type].toLowerCase()}`;
+  const item = `a commemorative ${getTypeNoun(type)}`;
   const honoreeName = normalizeText(dedication.honoreeName);
   const itemInPark = joinPresent([item, parkChoices.first?.parkName], ' in ');
   return joinPresent([itemInPark, honoreeName], ', for ');

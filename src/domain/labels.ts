@@ -30,6 +30,11 @@ export const STALE_REASON_LABELS: Record<StaleReason, string> = {
   both: 'Your details and the honoree or wording changed after you signed',
 };
 
+/** Names a type inside a sentence, as `bench plaque`. */
+export function getTypeNoun(type: RequestType): string {
+  return REQUEST_TYPE_LABELS[type].toLowerCase();
+}
+
 /** The honoree's name, else the label, else a title made from the type. */
 export function getRequestTitle({ dedication, label, type }: CommemorativeRequest): string {
   return normalizeText(dedication.honoreeName) || label || `${REQUEST_TYPE_LABELS[type]} request`;
@@ -39,11 +44,7 @@ export function getRequestTitle({ dedication, label, type }: CommemorativeReques
 export function describeRequest({ dedication, label, type }: CommemorativeRequest): string {
   const honoreeName = normalizeText(dedication.honoreeName);
   return joinPresent(
-    [
-      `${REQUEST_TYPE_LABELS[type].toLowerCase()} request`,
-      honoreeName && `for ${honoreeName}`,
-      label && `(“${label}”)`,
-    ],
+    [`${getTypeNoun(type)} request`, honoreeName && `for ${honoreeName}`, label && `(“${label}”)`],
     ' ',
   );
 }

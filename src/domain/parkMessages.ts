@@ -1,4 +1,4 @@
-import { REQUEST_TYPE_LABELS } from './labels';
+import { getTypeNoun, REQUEST_TYPE_LABELS } from './labels';
 import type { Park } from './park';
 import type { ChoiceProblem, ChoiceRank } from './parkChoices';
 import type { ParkChoice, RequestType } from './request';
@@ -7,7 +7,7 @@ export const RANK_ORDINALS: Record<ChoiceRank, string> = { first: '1st', second:
 
 /** Names a type inside a sentence, as `a bench plaque`. */
 export function describeType(type: RequestType): string {
-  return `a ${REQUEST_TYPE_LABELS[type].toLowerCase()}`;
+  return `a ${getTypeNoun(type)}`;
 }
 
 export function formatEligibleTypes({ eligibleTypes }: Park): string {

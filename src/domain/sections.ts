@@ -1,8 +1,7 @@
 import { getApplicantName } from './applicant';
 import { formatLongDate } from './dates';
 import { REQUEST_TYPE_LABELS } from './labels';
-import type { Park } from './park';
-import { getChoiceProblem } from './parkChoices';
+import { getChoiceProblem, type ParkFinder } from './parkChoices';
 import { getProblemLabel } from './parkMessages';
 import { countPlaqueLines } from './plaque';
 import type { Progress } from './progress';
@@ -28,7 +27,6 @@ export interface SectionSummary {
 }
 
 type Summary = Omit<SectionSummary, 'section'>;
-type ParkFinder = (parkId: string) => Park | undefined;
 
 function createSummary(isComplete: boolean, summary: string): Summary {
   return { state: isComplete ? 'complete' : 'incomplete', summary };

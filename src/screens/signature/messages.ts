@@ -1,5 +1,5 @@
 import { getBlockers } from '@/domain/blockers';
-import { REQUEST_TYPE_LABELS, STALE_REASON_LABELS } from '@/domain/labels';
+import { getTypeNoun, STALE_REASON_LABELS } from '@/domain/labels';
 import type { CommemorativeRequest } from '@/domain/request';
 import type { SignatureError } from '@/domain/signatureValidation';
 import { formatCount, joinPresent, normalizeText } from '@/domain/text';
@@ -67,7 +67,7 @@ function describeSubject({ type, dedication, parkChoices }: CommemorativeRequest
   const parkName = parkChoices.first?.parkName;
   if (!honoreeName && !parkName) return null;
   const parts = [
-    `A ${REQUEST_TYPE_LABELS[type].toLowerCase()}`,
+    `A ${getTypeNoun(type)}`,
     honoreeName && `for ${honoreeName}`,
     parkName && `in ${parkName}`,
   ];
